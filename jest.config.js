@@ -1,0 +1,46 @@
+const emulatorSetup = '<rootDir>/test/support/setUpEmulatorHosts.ts';
+
+/** Packages that publish only ES modules, JSX or Flow. */
+const untranspiledPackages = [
+  '(jest-)?react-native.*',
+  '@react-native(-community)?',
+  '@react-navigation',
+  '@shopify/flash-list',
+  'flatbush',
+  'flatqueue',
+  'kdbush',
+  'p-timeout',
+  'robust-predicates',
+  'standard-navigation',
+  'tinybench',
+  'uuid',
+];
+
+const common = {
+  transform: {'\\.(m?js|tsx?)$': 'babel-jest'},
+  transformIgnorePatterns: [`node_modules/(?!(${untranspiledPackages.join('|')})/)`],
+  modulePathIgnorePatterns: ['<rootDir>/dist/'],
+};
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...common,
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/{src/domain,functions,scripts,e2e}/**/*.test.ts'],
+      setupFiles: [emulatorSetup],
+    },
+    {
+      ...common,
+      displayName: 'app',
+      preset: '@react-native/jest-preset',
+      testMatch: ['<rootDir>/{src,dev,test}/**/*.test.{ts,tsx}'],
+      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/src/domain/'],
+      resolver: '<rootDir>/test/support/resolver.js',
+      setupFiles: [emulatorSetup],
+      setupFilesAfterEnv: ['<rootDir>/test/support/setUpReactNative.ts'],
+    },
+  ],
+};
