@@ -1,0 +1,20 @@
+/** A list of listeners for one kind of event. */
+export class Emitter<Value = void> {
+  private readonly listeners = new Set<(value: Value) => void>();
+
+  get listenerCount(): number {
+    return this.listeners.size;
+  }
+
+  /** Returns a function that removes `listener`. */
+  subscribe(listener: (value: Value) => void): () => void {
+    this.listeners.add(listener);
+    return () => {
+      this.listeners.delete(listener);
+    };
+  }
+
+  emit(value: Value): void {
+    this.listeners.forEach(listener => listener(value));
+  }
+}

@@ -1,0 +1,9 @@
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+/** 1 g in m/s². */
+export const STANDARD_GRAVITY = 9.80665;
+
+export const KMH_PER_MPS = 3.6;

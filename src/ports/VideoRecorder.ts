@@ -1,0 +1,3 @@
+export interface VideoRecorder {
+  stopSegment(): Promise<void>;
+}
