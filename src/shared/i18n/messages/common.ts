@@ -68,7 +68,14 @@ export const en = {
     times_other: '{{count}} times',
     pointsLost_one: '{{count}} point lost',
     pointsLost_other: '{{count}} points lost',
-    speedingNote: 'Over 75 km/h. Posted limits are not checked.',
+    count: '{{value}}',
+    points: '−{{value}}',
+    speedingNote: 'Speeding means over 75 km/h. Posted limits are not checked.',
+  },
+  trend: {
+    steady: 'This week {{averageScore}}',
+    up: 'This week {{averageScore}}, up {{change}}',
+    down: 'This week {{averageScore}}, down {{change}}',
   },
   grade: 'Grade {{grade}}',
   safety: {
@@ -140,7 +147,14 @@ export const ja: Translation<typeof en> = {
   eventRow: {
     times_other: '{{count}}回',
     pointsLost_other: '{{count}}点減点',
-    speedingNote: '時速75km超。道路ごとの制限速度は見ていません。',
+    count: '{{value}}回',
+    points: '−{{value}}点',
+    speedingNote: '速度の出しすぎは時速75km超です。道路ごとの制限速度は見ていません。',
+  },
+  trend: {
+    steady: '今週 {{averageScore}}点',
+    up: '今週 {{averageScore}}点（先週より +{{change}}）',
+    down: '今週 {{averageScore}}点（先週より −{{change}}）',
   },
   grade: '判定 {{grade}}',
   safety: {

@@ -1,0 +1,38 @@
+import type {ReactElement} from 'react';
+import {Text, type TextProps} from 'react-native';
+import type {Tone} from '../theme/palette';
+import {usePalette} from '../theme/ThemeContext';
+import {getMaxFontScale, TYPOGRAPHY, type TextVariant} from '../theme/typography';
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  /** `neutral` is secondary text. Without a tone the text has the main text colour. */
+  tone?: Tone;
+  /** For text on a solid or a gradient. */
+  color?: string;
+  isCentered?: boolean;
+}
+
+export function AppText({
+  variant = 'body',
+  tone,
+  color,
+  isCentered = false,
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
+  const palette = usePalette();
+  const typography = TYPOGRAPHY[variant];
+  return (
+    <Text
+      maxFontSizeMultiplier={getMaxFontScale(typography.fontSize)}
+      style={[
+        typography,
+        {color: color ?? (tone ? palette[tone].text : palette.text), flexShrink: 1},
+        isCentered && {textAlign: 'center'},
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}

@@ -1,0 +1,10 @@
+import type {ReactElement} from 'react';
+import {AppText} from './AppText';
+
+export function SectionLabel({children}: {children: string}): ReactElement {
+  return (
+    <AppText role="heading" variant="label" tone="neutral">
+      {children}
+    </AppText>
+  );
+}
