@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import type {ReactElement, Ref} from 'react';
 import type {LatLng} from '../domain/geo/coordinates';
 
 export interface PositionedElement {
@@ -8,9 +8,15 @@ export interface PositionedElement {
   element: ReactElement;
 }
 
+export interface TileMapHandle {
+  /** Zooms in by `levelCount` levels, or out when it is negative. */
+  zoomBy(levelCount: number): void;
+}
+
 /** A map that fills its parent. */
 export interface TileMapProps {
-  /** The area to show whole. */
+  ref?: Ref<TileMapHandle>;
+  /** The area to show whole. The camera moves only when its identity changes. */
   bounds: {southWest: LatLng; northEast: LatLng};
   route: readonly LatLng[];
   routeColor: string;
