@@ -8,12 +8,15 @@ import type {LatLng} from '../../domain/geo/coordinates';
  */
 export interface DriveObserver {
   onDriveStart?(drive: {id: string; mode: DriveMode; startedAt: number}): void;
+  /** Precise fixes only. */
   onFix?(fix: Fix): void;
   /** A manoeuvre may be under way; `onEvent` follows if it is confirmed. */
   onThresholdCrossing?(at: number): void;
   /** Arrives some seconds after `event.at`. */
   onEvent?(event: DrivingEvent): void;
   onImpact?(impact: {at: number; position: LatLng | null; peakG: number}): void;
+  /** Recording has ended. `onDriveFinish` follows at once, unless the save fails. */
+  onDriveStop?(): void;
   /**
    * Follows the saving of the drive. After process death it is called at the next launch, without
    * `onDriveStart` and possibly for the second time, so it must be idempotent.
