@@ -1,5 +1,15 @@
 import type {Translation} from '../Translation';
 
-export const en = {};
+export const en = {
+  attribution: '© OpenStreetMap contributors · MLIT',
+  currentPosition: 'Your position',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+};
 
-export const ja: Translation<typeof en> = {};
+export const ja: Translation<typeof en> = {
+  attribution: '© OpenStreetMap contributors・国土交通省',
+  currentPosition: '現在地',
+  zoomIn: '地図を拡大',
+  zoomOut: '地図を縮小',
+};
