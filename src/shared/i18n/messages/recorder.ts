@@ -1,5 +1,19 @@
 import type {Translation} from '../Translation';
 
-export const en = {};
+export const en = {
+  notificationTitle: 'Recording your drive',
+  notificationBody: 'When you arrive, stop in a safe place, open the app and end the drive.',
+  autoStop: {
+    parked: 'The car has not moved for a while, so the drive has ended.',
+    noFix: 'Your location has been unavailable for a while, so the drive has ended.',
+  },
+};
 
-export const ja: Translation<typeof en> = {};
+export const ja: Translation<typeof en> = {
+  notificationTitle: '運転を記録しています',
+  notificationBody: '到着したら安全な場所に停車し、アプリを開いて記録を終了してください。',
+  autoStop: {
+    parked: 'しばらく走行していないため、運転の記録を終了しました。',
+    noFix: 'しばらく現在地を確認できないため、運転の記録を終了しました。',
+  },
+};
