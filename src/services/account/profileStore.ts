@@ -3,6 +3,9 @@ import {type Profile, profileSchema} from '../../domain/account/profile';
 import type {KeyValueStorage} from '../../ports/KeyValueStorage';
 import {createPersistedStore, type ReadonlyStore} from '../storage/persistedStore';
 
+export const PHONE_FIELD_NAMES = ['insurerPhone', 'agentPhone', 'roadServicePhone'] as const;
+export type PhoneFieldName = (typeof PHONE_FIELD_NAMES)[number];
+
 const profileStateSchema = profileSchema.extend({
   /** False while the server lacks the latest edit. */
   isSynced: z.boolean(),
