@@ -3,6 +3,7 @@ import {mkdirSync, mkdtempSync, rmSync, writeFileSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {EMULATOR_PROJECT_ID} from '../../dev/emulatorConfig';
+import {assertPrerequisites} from './prerequisites';
 import {runProcess} from './runProcess';
 
 /** A private CLI configuration that turns off usage reports and the message-of-the-day request. */
@@ -17,10 +18,8 @@ function createCliConfigDirectory(): string {
 }
 
 /** Builds the functions, runs `shellCommand` beside the emulators and returns its exit status. */
-export async function runWithEmulators(
-  shellCommand: string,
-  environment: NodeJS.ProcessEnv = {},
-): Promise<number> {
+export async function runWithEmulators(shellCommand: string): Promise<number> {
+  assertPrerequisites('firebase', 'java');
   execFileSync('npm', ['run', '--silent', 'build', '--prefix', 'functions'], {stdio: 'inherit'});
   const configDirectory = createCliConfigDirectory();
   const options = ['--only', 'auth,firestore,functions', '--project', EMULATOR_PROJECT_ID];
@@ -29,7 +28,6 @@ export async function runWithEmulators(
       'firebase',
       ['emulators:exec', ...options, '--log-verbosity', 'QUIET', shellCommand],
       {
-        ...environment,
         METADATA_SERVER_DETECTION: 'none',
         NO_UPDATE_NOTIFIER: '1',
         npm_config_offline: 'true',

@@ -1,4 +1,5 @@
 import '@shopify/flash-list/jestSetup';
+import {configure} from '@testing-library/react-native';
 import {setUpTests} from 'react-native-reanimated';
 
 setUpTests();
@@ -7,3 +8,6 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+
+// A query waits for the emulators, whose functions start cold.
+configure({asyncUtilTimeout: 20_000});

@@ -29,6 +29,8 @@ export const en = {
     family: 'Family',
     navigate: 'Navigate',
     settings: 'Settings',
+    unread_one: '{{title}}, {{count}} new',
+    unread_other: '{{title}}, {{count}} new',
   },
   date: {
     today: 'Today',
@@ -110,7 +112,14 @@ export const ja: Translation<typeof en> = {
     title: '問題が起きました',
     body: 'これまでの記録は残っています。緊急のときは119番か110番に電話してください。',
   },
-  tabs: {home: 'ホーム', records: '記録', family: '家族', navigate: 'ナビ', settings: '設定'},
+  tabs: {
+    home: 'ホーム',
+    records: '記録',
+    family: '家族',
+    navigate: 'ナビ',
+    settings: '設定',
+    unread_other: '{{title}}、新着{{count}}件',
+  },
   date: {
     today: '今日',
     yesterday: '昨日',

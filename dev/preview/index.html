@@ -1,0 +1,4 @@
+<!doctype html>
+<html lang="en">
+  <body></body>
+</html>

@@ -1,0 +1,94 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import {useMemo, type ReactElement} from 'react';
+import {useStore} from 'zustand';
+import {AptitudeCheckScreen} from '../features/aptitude/AptitudeCheckScreen';
+import {AptitudeResultScreen} from '../features/aptitude/AptitudeResultScreen';
+import {AptitudeScreen} from '../features/aptitude/AptitudeScreen';
+import {AccountDeletingScreen} from '../features/auth/AccountDeletingScreen';
+import {AccountMovedScreen} from '../features/auth/AccountMovedScreen';
+import {EditProfileScreen} from '../features/auth/EditProfileScreen';
+import {ProfileSetupScreen} from '../features/auth/ProfileSetupScreen';
+import {TransferInScreen} from '../features/auth/TransferInScreen';
+import {WelcomeScreen} from '../features/auth/WelcomeScreen';
+import {ClipPlayerScreen} from '../features/clips/ClipPlayerScreen';
+import {DriveDiscardedScreen} from '../features/drive/DriveDiscardedScreen';
+import {DriveResultScreen} from '../features/drive/DriveResultScreen';
+import {DriveScreen} from '../features/drive/DriveScreen';
+import {EmergencyScreen} from '../features/emergency/EmergencyScreen';
+import {FeedScreen} from '../features/family/FeedScreen';
+import {InviteScreen} from '../features/family/InviteScreen';
+import {JoinScreen} from '../features/family/JoinScreen';
+import {WatchedDriverScreen} from '../features/family/WatchedDriverScreen';
+import {AddDestinationScreen} from '../features/navigate/AddDestinationScreen';
+import {CreditsScreen} from '../features/settings/CreditsScreen';
+import {DeleteAccountScreen} from '../features/settings/DeleteAccountScreen';
+import {PermissionsScreen} from '../features/settings/PermissionsScreen';
+import {PrivacyScreen} from '../features/settings/PrivacyScreen';
+import {SafetyNoticeScreen} from '../features/settings/SafetyNoticeScreen';
+import {TransferOutScreen} from '../features/settings/TransferOutScreen';
+import {TrophiesScreen} from '../features/trophies/TrophiesScreen';
+import {useServices} from '../services/ServicesContext';
+import {usePalette} from '../shared/theme/ThemeContext';
+import {Stack, type StackRoutes} from './routes';
+import {TabNavigator} from './TabNavigator';
+
+const MAIN_SCREENS = (
+  <>
+    <Stack.Screen name="Tabs" component={TabNavigator} />
+    <Stack.Screen name="Drive" component={DriveScreen} />
+    <Stack.Screen name="DriveResult" component={DriveResultScreen} />
+    <Stack.Screen name="DriveDiscarded" component={DriveDiscardedScreen} />
+    <Stack.Screen name="ClipPlayer" component={ClipPlayerScreen} />
+    <Stack.Screen name="Trophies" component={TrophiesScreen} />
+    <Stack.Screen name="Aptitude" component={AptitudeScreen} />
+    <Stack.Screen name="AptitudeCheck" component={AptitudeCheckScreen} />
+    <Stack.Screen name="AptitudeResult" component={AptitudeResultScreen} />
+    <Stack.Screen name="Invite" component={InviteScreen} />
+    <Stack.Screen name="Join" component={JoinScreen} />
+    <Stack.Screen name="Feed" component={FeedScreen} />
+    <Stack.Screen name="WatchedDriver" component={WatchedDriverScreen} />
+    <Stack.Screen name="AddDestination" component={AddDestinationScreen} />
+    <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+    <Stack.Screen name="Permissions" component={PermissionsScreen} />
+
+    <Stack.Screen name="SafetyNotice" component={SafetyNoticeScreen} />
+    <Stack.Screen name="Credits" component={CreditsScreen} />
+    <Stack.Screen name="TransferOut" component={TransferOutScreen} />
+    <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+  </>
+);
+
+const SCREENS_BY_PHASE = {
+  signedOut: <Stack.Screen name="Welcome" component={WelcomeScreen} />,
+  needsProfile: <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />,
+  ready: MAIN_SCREENS,
+  moved: <Stack.Screen name="AccountMoved" component={AccountMovedScreen} />,
+  deleting: <Stack.Screen name="AccountDeleting" component={AccountDeletingScreen} />,
+};
+
+export function RootNavigator(): ReactElement {
+  const {account} = useServices();
+  const phase = useStore(account.state, state => state.phase);
+  const navigationRef = useNavigationContainerRef<StackRoutes>();
+  const {isDark, background} = usePalette();
+  const theme = useMemo(() => {
+    const baseTheme = isDark ? DarkTheme : DefaultTheme;
+    return {...baseTheme, colors: {...baseTheme.colors, background}};
+  }, [isDark, background]);
+
+  return (
+    <NavigationContainer ref={navigationRef} theme={theme} documentTitle={{enabled: false}}>
+      <Stack.Navigator screenOptions={{headerShown: false, orientation: 'portrait_up'}}>
+        {SCREENS_BY_PHASE[phase]}
+        <Stack.Screen name="TransferIn" component={TransferInScreen} navigationKey={phase} />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} navigationKey={phase} />
+        <Stack.Screen name="Emergency" component={EmergencyScreen} navigationKey={phase} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

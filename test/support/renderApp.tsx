@@ -1,0 +1,47 @@
+import {act, fireEvent, render} from '@testing-library/react-native';
+import {App} from '../../App';
+import {seedLocalSession} from '../../dev/accounts/seedLocalSession';
+import {AppProcess} from '../../dev/AppProcess';
+import {createFakeDevice} from '../../dev/fakes/createFakeDevice';
+
+const runningProcesses = new Set<AppProcess>();
+
+afterEach(() => {
+  runningProcesses.forEach(appProcess => appProcess.kill());
+  runningProcesses.clear();
+});
+
+/** Launches the real `App` on `device`. Each call returns its own queries, so phones can coexist. */
+export async function renderApp(device = createFakeDevice()) {
+  const appProcess = new AppProcess(device);
+  runningProcesses.add(appProcess);
+  const view = render(<App dependencies={appProcess.dependencies} />);
+  await act(async () => {});
+
+  return {
+    ...view,
+    device,
+    getServices: () => appProcess.services,
+    /** Waits for an enabled control with this label and presses it. */
+    async press(name: string | RegExp, role = 'button') {
+      const control = await view.findByRole(role, {name, disabled: false});
+      await act(async () => fireEvent.press(control));
+    },
+    /** Kills the process and launches a new one on the same device. */
+    restart() {
+      appProcess.kill();
+      view.unmount();
+      return renderApp(device);
+    },
+  };
+}
+
+/** An offline device with a signed-in user and every permission. It needs no server. */
+export function createSignedInDevice(profileOverrides = {}) {
+  const device = createFakeDevice();
+  seedLocalSession(device, profileOverrides);
+  device.permissionGateway.grantAll();
+  return device;
+}
+
+export type RenderedApp = Awaited<ReturnType<typeof renderApp>>;
