@@ -1,5 +1,4 @@
 import {type CallableFunction, type CallableOptions, onCall} from 'firebase-functions/v2/https';
-import {z} from 'zod';
 import {
   type CallableName,
   type CallableRequest,
@@ -31,7 +30,7 @@ export function defineCallable<Name extends CallableName>(
   return onCall(options, ({data, auth, rawRequest}) => {
     const request = REQUEST_SCHEMAS[name].safeParse(data);
     if (!request.success) {
-      throw new Refusal('invalidRequest', z.prettifyError(request.error));
+      throw new Refusal('invalidRequest', request.error.message);
     }
     return handler(request.data as CallableRequest<Name>, {
       token: auth && {uid: auth.uid, credentialVersion: auth.token.credentialVersion},
