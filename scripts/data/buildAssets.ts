@@ -5,7 +5,7 @@ import {runCommand} from '../support/runCommand';
 import {countBytes, createAssetModules} from './assets/assetModules';
 import {createAssets} from './assets/createAssets';
 import {findSourceDirectory} from './sources/sourceDirectory';
-import {writeFileAtomically} from './writeFileAtomically';
+import {writeFiles} from './writeFiles';
 
 runCommand(() => {
   const {values} = parseArgs({
@@ -19,9 +19,7 @@ runCommand(() => {
   // Every input is read and checked before the first write.
   const assets = createAssets(sourceDirectory);
   const modules = createAssetModules(assets);
-  for (const [fileName, source] of Object.entries(modules)) {
-    writeFileAtomically(path.join(values.output, fileName), source);
-  }
+  writeFiles(values.output, modules);
   const placeCount = Object.values(assets.places).flat().length;
   console.log(
     `Built ${placeCount} places and ${assets.areas.towns.length} towns (${countBytes(modules)} bytes) ` +

@@ -5,7 +5,7 @@ import type {Area, AreasAsset} from '../../../src/domain/places/assetFormats';
 import {municipalityCodeSchema, nameSchema} from '../sources/fieldSchemas';
 import {POLYGON_GEOMETRY, readFeatures} from '../sources/readGeoJson';
 import {SOURCE_FILE_NAMES} from '../sources/sourceDirectory';
-import {calculateLargestRingCentroid, encodeShape} from './geometry';
+import {encodeShape, findInteriorPoint} from '../geometry';
 import {formatMunicipalityRomaji, readTownRomaji} from './romaji';
 
 const municipalitySchema = z.object({
@@ -21,8 +21,8 @@ const townSchema = z.object({
 });
 
 /** Rings are not simplified, which would open gaps between neighbouring areas. */
-function encodeArea(rings: LatLng[][]): Pick<Area, 'box' | 'paths' | 'center'> {
-  return {...encodeShape(rings), center: calculateLargestRingCentroid(rings)};
+export function encodeArea(rings: LatLng[][]): Pick<Area, 'box' | 'paths' | 'center'> {
+  return {...encodeShape(rings), center: findInteriorPoint(rings)};
 }
 
 function buildMunicipalities(sourceDirectory: string): Area[] {

@@ -1,9 +1,9 @@
 import path from 'node:path';
 import {z} from 'zod';
 import type {BaseMapAsset} from '../../../src/domain/places/assetFormats';
-import {isClosedRing, LINE_GEOMETRY, POLYGON_GEOMETRY, readFeatures} from '../sources/readGeoJson';
+import {LINE_GEOMETRY, POLYGON_GEOMETRY, readFeatures} from '../sources/readGeoJson';
 import {SOURCE_FILE_NAMES} from '../sources/sourceDirectory';
-import {encodeShape, simplifyPath} from './geometry';
+import {encodeShape, isClosedRing, simplifyPath} from '../geometry';
 
 const COASTLINE_TOLERANCE_M = 10;
 const ROAD_TOLERANCE_M = 2;

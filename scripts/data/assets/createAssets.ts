@@ -8,7 +8,7 @@ import {
 import {STARTER_PLACES_PATH} from '../sources/sourceDirectory';
 import {buildAreas} from './buildAreas';
 import {buildBaseMap} from './buildBaseMap';
-import {roundPosition} from './geometry';
+import {roundPosition} from '../geometry';
 
 export interface Assets {
   places: PlacesAsset;

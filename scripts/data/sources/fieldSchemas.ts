@@ -1,11 +1,11 @@
 import {z} from 'zod';
 
-/** A box around the prefecture; it also rejects swapped coordinates. */
-export const latitudeSchema = z.number().refine(lat => lat >= 24 && lat <= 28, {
-  error: 'must be a latitude in Okinawa (24 to 28)',
+/** A box around the prefecture and its waters; it also rejects swapped coordinates. */
+export const latitudeSchema = z.number().refine(lat => lat >= 23.5 && lat <= 28.5, {
+  error: 'must be a latitude in Okinawa (23.5 to 28.5)',
 });
-export const longitudeSchema = z.number().refine(lng => lng >= 122.5 && lng <= 131.5, {
-  error: 'must be a longitude in Okinawa (122.5 to 131.5)',
+export const longitudeSchema = z.number().refine(lng => lng >= 122 && lng <= 132, {
+  error: 'must be a longitude in Okinawa (122 to 132)',
 });
 
 const decimalTextSchema = z

@@ -15,7 +15,9 @@ const accidentRowSchema = z.object({
 export type Accident = z.output<typeof accidentRowSchema>;
 
 export function readAccidents(sourceDirectory: string): Accident[] {
-  return listCsvFiles(sourceDirectory, 'traffic-accidents').flatMap(filePath =>
-    readCsv(filePath, accidentRowSchema),
-  );
+  const filePaths = listCsvFiles(sourceDirectory, 'traffic-accidents');
+  if (filePaths.length > 1) {
+    throw new Error(`Keep one of ${filePaths.join(' and ')}, or accidents are counted twice`);
+  }
+  return readCsv(filePaths[0], accidentRowSchema);
 }

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import type {LatLng} from '../../../src/domain/geo/coordinates';
+import {isClosedRing} from '../geometry';
 import {latitudeSchema, longitudeSchema} from './fieldSchemas';
 import {readJson} from './parseJson';
 
@@ -14,11 +15,6 @@ const positionSchema = z
   .transform(([lng, lat]): LatLng => ({lat, lng}));
 
 const lineSchema = z.array(positionSchema).min(2);
-
-export function isClosedRing(path: readonly LatLng[]): boolean {
-  const [first, last] = [path[0], path[path.length - 1]];
-  return path.length >= 4 && first.lat === last.lat && first.lng === last.lng;
-}
 
 const polygonSchema = z.array(lineSchema.refine(isClosedRing, 'must be a closed ring')).min(1);
 

@@ -5,6 +5,7 @@ import {PROJECT_ROOT, REFERENCE_DATA_DIRECTORY} from '../../support/paths';
 export const DOWNLOAD_DIRECTORY = path.join(PROJECT_ROOT, 'data', 'okinawa');
 export const REFERENCE_SOURCE_DIRECTORY = path.join(REFERENCE_DATA_DIRECTORY, 'okinawa');
 export const STARTER_PLACES_PATH = path.join(PROJECT_ROOT, 'data', 'starter-places.csv');
+export const SPOT_LIST_PATH = path.join(PROJECT_ROOT, 'src/assets/data/accident-spots.json');
 
 export const SOURCE_FILE_NAMES = {
   addressPoints: 'address-points.csv',

@@ -13,7 +13,7 @@ export interface Area extends EncodedShape {
   municipalityCode: string;
   name: string;
   romaji: string | null;
-  /** The centroid of the largest ring, where the map writes the name. */
+  /** A point inside the largest ring, where the map writes the name. */
   center: LatLng;
 }
 

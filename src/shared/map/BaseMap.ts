@@ -16,13 +16,15 @@ import {
 import {memoize} from '../../domain/places/memoize';
 import type {Place, PlaceKind} from '../../domain/places/place';
 
-/** In order of precedence. */
-const LABELED_KINDS: PlaceKind[] = ['intersection', 'hospital', 'tourist_spot'];
+function getPlaceBounds(place: Place): Bounds {
+  return {southWest: place, northEast: place};
+}
 
 /** The bundled geometry of the SVG map. Each layer and each shape is decoded when first visible. */
 export class BaseMap {
   private readonly getBaseMap = memoize((): BaseMapAsset => JSON.parse(BASE_MAP_JSON));
   private readonly getAreas = memoize((): AreasAsset => JSON.parse(AREAS_JSON));
+  private readonly getPlaceRows = memoize((): PlacesAsset => JSON.parse(PLACES_JSON));
 
   private readonly getShapeIndex = memoize(
     (layer: keyof BaseMapAsset) => new BoundsIndex(this.getBaseMap()[layer], getShapeBounds),
@@ -32,11 +34,9 @@ export class BaseMap {
     (layer: keyof AreasAsset) => new BoundsIndex(this.getAreas()[layer], getShapeBounds),
   );
 
-  private readonly getPlaceIndexes = memoize(() => {
-    const asset: PlacesAsset = JSON.parse(PLACES_JSON);
-    const getBounds = (place: Place): Bounds => ({southWest: place, northEast: place});
-    return LABELED_KINDS.map(kind => new BoundsIndex(decodePlaces(asset, kind), getBounds));
-  });
+  private readonly getPlaceIndex = memoize(
+    (kind: PlaceKind) => new BoundsIndex(decodePlaces(this.getPlaceRows(), kind), getPlaceBounds),
+  );
 
   /** The paths of `shape` in Mercator units. */
   readonly projectShape = memoize((shape: EncodedShape): Point[][] =>
@@ -51,7 +51,7 @@ export class BaseMap {
     return this.getAreaIndex(layer).findIntersecting(bounds);
   }
 
-  findPlaces(bounds: Bounds): Place[] {
-    return this.getPlaceIndexes().flatMap(index => index.findIntersecting(bounds));
+  findPlaces(kind: PlaceKind, bounds: Bounds): Place[] {
+    return this.getPlaceIndex(kind).findIntersecting(bounds);
   }
 }

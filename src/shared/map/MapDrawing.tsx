@@ -13,7 +13,7 @@ import {MapLabelText} from './MapLabelText';
 import {calculateScale} from './mapScale';
 import {createScene} from './mapScene';
 import {createGridData, createPathData} from './pathData';
-import {calculateMetersPerPixel, type Viewport} from './viewport';
+import {calculateMetersPerPixel, toPixel, type Viewport} from './viewport';
 
 const ROUTE_WIDTH = 5;
 
@@ -38,10 +38,10 @@ export function MapDrawing({viewport, route, markerPixels}: MapDrawingProps): Re
     () => createScene(baseMap, viewport, language),
     [baseMap, viewport, language],
   );
-  const routeData = useMemo(
-    () => createPathData([route.map(projectMercator)], viewport),
-    [route, viewport],
-  );
+  const routePoints = route.map(projectMercator);
+  const routeData = createPathData([routePoints], viewport);
+  const routePixels = routePoints.map(point => toPixel(viewport, point));
+  const labels = selectLabels(scene.labelCandidates, {markerPixels, routePixels}, viewport);
   const {width, height} = viewport;
   const roadWidth = calculateRoadWidth(viewport);
   return (
@@ -61,7 +61,7 @@ export function MapDrawing({viewport, route, markerPixels}: MapDrawingProps): Re
         <Path d={routeData} stroke={palette.surface} strokeWidth={ROUTE_WIDTH + 3} />
         <Path d={routeData} stroke={palette.primary.fill} strokeWidth={ROUTE_WIDTH} />
       </G>
-      {selectLabels(scene.labelCandidates, markerPixels, viewport).map(label => (
+      {labels.map(label => (
         <MapLabelText key={label.text} label={label} />
       ))}
     </Svg>

@@ -35,7 +35,7 @@ const createStyles = (palette: Palette) =>
       alignItems: 'center',
       borderRadius: RADIUS.md,
       borderWidth: 1,
-      borderColor: palette.border,
+      borderColor: palette.neutral.fill,
       backgroundColor: palette.surface,
       boxShadow: '0 1px 4px rgba(15, 23, 42, 0.2)',
     },

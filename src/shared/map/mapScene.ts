@@ -1,7 +1,7 @@
 import type {EncodedShape} from '../../domain/geo/encodedShape';
 import type {Language} from '../../domain/language';
 import type {Area} from '../../domain/places/assetFormats';
-import {getPlaceName} from '../../domain/places/place';
+import {getPlaceName, type Place, type PlaceKind} from '../../domain/places/place';
 import type {BaseMap} from './BaseMap';
 import type {LabelKind, MapLabel} from './labelLayout';
 import {createPathData} from './pathData';
@@ -13,7 +13,18 @@ import {
 } from './viewport';
 
 /** The widest scale, in metres per pixel, at which each layer is drawn. */
-const MAX_METERS_PER_PIXEL = {roads: 500, townLabels: 22, townBorders: 9, placeLabels: 5};
+const MAX_METERS_PER_PIXEL = {roads: 500, townLabels: 30, townBorders: 9};
+
+/** The same for the names of places, in order of precedence. */
+const PLACE_LABEL_LAYERS: {kind: PlaceKind; maxMetersPerPixel: number}[] = [
+  {kind: 'intersection', maxMetersPerPixel: 5},
+  {kind: 'hospital', maxMetersPerPixel: 5},
+  {kind: 'tourist_spot', maxMetersPerPixel: 5},
+  {kind: 'convenience_store', maxMetersPerPixel: 2.5},
+  {kind: 'restaurant', maxMetersPerPixel: 1.2},
+];
+/** Without land to draw, tourist spots are the only orientation at any scale. */
+const GRID_LABEL_KINDS: PlaceKind[] = ['tourist_spot'];
 const MAX_PLACE_LABEL_LENGTH = 24;
 
 /** SVG path data and label candidates for one viewport. */
@@ -42,9 +53,8 @@ function listAreaLabels(
     }));
 }
 
-function listPlaceLabels(baseMap: BaseMap, viewport: Viewport, language: Language): MapLabel[] {
-  return baseMap
-    .findPlaces(getVisibleBounds(viewport))
+function listPlaceLabels(places: Place[], viewport: Viewport, language: Language): MapLabel[] {
+  return places
     .map((place): MapLabel => {
       const text = getPlaceName(place, language) ?? '';
       return {kind: 'place', text, ...projectPosition(viewport, place)};
@@ -54,18 +64,25 @@ function listPlaceLabels(baseMap: BaseMap, viewport: Viewport, language: Languag
 
 export function createScene(baseMap: BaseMap, viewport: Viewport, language: Language): MapScene {
   const bounds = getVisibleBounds(viewport);
+  const metersPerPixel = calculateMetersPerPixel(viewport);
+  const labelPlaces = (kinds: PlaceKind[]): MapLabel[] =>
+    listPlaceLabels(
+      kinds.flatMap(kind => baseMap.findPlaces(kind, bounds)),
+      viewport,
+      language,
+    );
   const islands = baseMap.findShapes('islands', bounds);
   if (islands.length === 0) {
-    const labelCandidates = listPlaceLabels(baseMap, viewport, language);
-    return {land: null, townBorders: '', roads: '', labelCandidates};
+    return {land: null, townBorders: '', roads: '', labelCandidates: labelPlaces(GRID_LABEL_KINDS)};
   }
 
   const isVisible = (layer: keyof typeof MAX_METERS_PER_PIXEL): boolean =>
-    calculateMetersPerPixel(viewport) <= MAX_METERS_PER_PIXEL[layer];
+    metersPerPixel <= MAX_METERS_PER_PIXEL[layer];
   const drawShapes = (shapes: EncodedShape[]): string =>
     createPathData(shapes.flatMap(baseMap.projectShape), viewport);
   const municipalities = baseMap.findAreas('municipalities', bounds);
   const towns = isVisible('townLabels') ? baseMap.findAreas('towns', bounds) : [];
+  const placeLayers = PLACE_LABEL_LAYERS.filter(layer => metersPerPixel <= layer.maxMetersPerPixel);
   return {
     land: drawShapes(islands),
     townBorders: isVisible('townBorders') ? drawShapes(towns) : '',
@@ -73,7 +90,7 @@ export function createScene(baseMap: BaseMap, viewport: Viewport, language: Lang
     labelCandidates: [
       ...listAreaLabels(municipalities, 'municipality', viewport, language),
       ...listAreaLabels(towns, 'town', viewport, language),
-      ...(isVisible('placeLabels') ? listPlaceLabels(baseMap, viewport, language) : []),
+      ...labelPlaces(placeLayers.map(({kind}) => kind)),
     ],
   };
 }

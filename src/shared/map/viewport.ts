@@ -23,8 +23,8 @@ export type Viewport = Camera & Size;
 
 /** Keeps markers clear of the edges, the scale bar and the attribution. */
 const FIT_PADDING = 34;
-/** The closest automatic zoom, about 4 m per pixel, so that one point is shown in context. */
-const MAX_FIT_PIXELS_PER_UNIT = 25_000;
+/** The closest automatic zoom: about 4 m per pixel for one position and 1.5 m for several. */
+const MAX_FIT_PIXELS_PER_UNIT = {single: 25_000, multiple: 66_000};
 /** The range of manual zoom: from the whole prefecture to about 0.5 m per pixel. */
 const MIN_PIXELS_PER_UNIT = 30;
 const MAX_PIXELS_PER_UNIT = 200_000;
@@ -44,7 +44,7 @@ export function fitCamera(positions: readonly LatLng[], {width, height}: Size): 
     pixelsPerUnit: Math.min(
       Math.max(width - 2 * FIT_PADDING, 1) / (northEast.x - southWest.x),
       Math.max(height - 2 * FIT_PADDING, 1) / (northEast.y - southWest.y),
-      MAX_FIT_PIXELS_PER_UNIT,
+      MAX_FIT_PIXELS_PER_UNIT[positions.length === 1 ? 'single' : 'multiple'],
     ),
   };
 }
