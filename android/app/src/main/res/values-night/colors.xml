@@ -1,0 +1,4 @@
+<resources>
+    <color name="background">#0F172A</color>
+    <color name="primary">#38BDF8</color>
+</resources>
