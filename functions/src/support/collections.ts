@@ -5,7 +5,7 @@ import {
   type Timestamp,
 } from 'firebase-admin/firestore';
 import type {Profile} from '../../../src/domain/account/profile';
-import {FAMILY_LINKS_PATH, getFamilyLinkPath, getProfilePath} from '../../../src/domain/api/paths';
+import {getFamilyLinkPath, getProfilePath} from '../../../src/domain/api/paths';
 import type {FamilyLink} from '../../../src/domain/family/familyLink';
 
 /** `accounts/{uid}` */
@@ -48,7 +48,7 @@ interface Documents {
   credentials: Credential;
   inviteCodes: InviteCode;
   rateLimits: RateLimitCounter;
-  [FAMILY_LINKS_PATH]: FamilyLink;
+  familyLinks: FamilyLink;
 }
 
 /** These documents are not parsed on read, since only this code writes them. */

@@ -6,7 +6,7 @@ function removeSeparators(text: string): string {
   return text.normalize('NFKC').replace(SEPARATOR_PATTERN, '');
 }
 
-/** For invite and transfer codes: `ａｂ３　ｋ７ｍ` becomes `AB3K7M`. */
+/** For invite and transfer codes: `ａｂ３ ｋ７ｍ` becomes `AB3K7M`. */
 export function normalizeCode(text: string): string {
   return removeSeparators(text).toUpperCase();
 }

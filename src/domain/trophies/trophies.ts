@@ -24,7 +24,7 @@ export const earnedTrophySchema = z.object({
 });
 export type EarnedTrophy = z.infer<typeof earnedTrophySchema>;
 
-export const trophyCountersSchema = z.object({
+const trophyCountersSchema = z.object({
   driveCount: z.int(),
   bestScore: z.int(),
   /** Scored drives since the last score below 80. */
