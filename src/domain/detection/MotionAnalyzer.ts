@@ -1,42 +1,131 @@
 import type {Fix, MotionSample} from '../drive/sensorData';
 import {SECOND_MS, STANDARD_GRAVITY} from '../units';
-import type {Impact, MotionListener} from './maneuver';
+import {AccelerationBuffer} from './AccelerationBuffer';
+import {GpsLatencyEstimator} from './GpsLatencyEstimator';
+import {GpsTrack} from './GpsTrack';
+import {ImpactDetector} from './ImpactDetector';
+import type {MotionListener} from './maneuver';
+import {ManeuverDetector} from './ManeuverDetector';
+import {OrientationTracker} from './OrientationTracker';
+import {STEP_MS} from './step';
+import {MANEUVER_THRESHOLDS, type ManeuverThresholds} from './thresholds';
+import {distance, scale, type Vector, ZERO_VECTOR} from './vector';
 
-/** Detects brakes and accelerations from GPS speed, and impacts from the accelerometer. */
+/** A step is judged once GPS has reported on this much time after it. */
+const LOOKAHEAD_MS = 2500;
+const TICK_MS = 250;
+/** After a longer gap in the samples, the analysis starts again. */
+const MAX_SAMPLE_GAP_MS = SECOND_MS;
+/** In (m/s²)². No phone measures 100 g. */
+const MAX_SQUARED_MAGNITUDE = (100 * STANDARD_GRAVITY) ** 2;
+/** The checks that cannot wait for GPS take the mean over this span as gravity. */
+const RECENT_MEAN_MS = 10 * SECOND_MS;
+/** Below every threshold, because the recent mean is only a rough estimate of gravity. */
+const CROSSING_G = 0.24;
+const CROSSING_SPAN_MS = 400;
+const CROSSING_REPEAT_MS = SECOND_MS;
+
+/**
+ * Finds hard brakes, hard accelerations, sharp turns and impacts in the accelerometer and GPS
+ * streams of one drive, with the phone in any orientation. docs/detection.md gives the method.
+ */
 export class MotionAnalyzer {
-  private previousFix: Fix | null = null;
-  private lastManeuverMs = -Infinity;
-  private impact: Impact | null = null;
+  private readonly buffer = new AccelerationBuffer();
+  private readonly track = new GpsTrack();
+  private readonly latency = new GpsLatencyEstimator(this.buffer);
+  private readonly orientation = new OrientationTracker(this.buffer);
+  private readonly maneuvers: ManeuverDetector;
+  private readonly impacts: ImpactDetector;
+  private recentMean: Vector = ZERO_VECTOR;
+  private lastSampleMs = -Infinity;
+  private lastCrossingMs = -Infinity;
+  private nextTickMs = Infinity;
+  private nextStepMs = Infinity;
 
-  constructor(private readonly listener: MotionListener) {}
+  constructor(
+    private readonly listener: MotionListener,
+    thresholds: ManeuverThresholds = MANEUVER_THRESHOLDS,
+  ) {
+    this.maneuvers = new ManeuverDetector(this.buffer, thresholds);
+    this.impacts = new ImpactDetector(this.track, {
+      onImpact: impact => listener.onImpact(impact),
+      onDrop: landedAtMs => {
+        this.judgeSteps(this.buffer.endMs - SECOND_MS);
+        this.orientation.reset(landedAtMs);
+      },
+    });
+  }
 
-  addSample({timestampMs, x, y, z}: MotionSample): void {
-    const peakG = Math.sqrt(x * x + y * y + z * z) / STANDARD_GRAVITY - 1;
-    if (peakG >= 1.9 && timestampMs - (this.impact?.timestampMs ?? -Infinity) > SECOND_MS) {
-      this.impact = {timestampMs, peakG};
-      this.listener.onImpact(this.impact);
+  /** Ignores a sample that is not later than the previous one, or that no sensor could produce. */
+  addSample(sample: MotionSample): void {
+    const {timestampMs, x, y, z} = sample;
+    const squaredMagnitude = x * x + y * y + z * z;
+    const elapsedMs = timestampMs - this.lastSampleMs;
+    if (!(elapsedMs > 0 && squaredMagnitude < MAX_SQUARED_MAGNITUDE)) {
+      return;
+    }
+    this.lastSampleMs = timestampMs;
+    if (elapsedMs > MAX_SAMPLE_GAP_MS) {
+      this.restart(sample);
+      return;
+    }
+    this.buffer.add(sample);
+    this.impacts.addSample(sample, squaredMagnitude, this.recentMean);
+    if (this.buffer.endMs >= this.nextTickMs) {
+      this.runTick();
     }
   }
 
   addFix(fix: Fix): void {
-    const previous = this.previousFix;
-    this.previousFix = fix;
-    if (previous === null || previous.speedMps === null || fix.speedMps === null) {
-      return;
-    }
-    const durationS = (fix.timestampMs - previous.timestampMs) / SECOND_MS;
-    const forwardG = (fix.speedMps - previous.speedMps) / durationS / STANDARD_GRAVITY;
-    if (Math.abs(forwardG) >= 0.19) {
-      if (fix.timestampMs - this.lastManeuverMs > 2 * SECOND_MS && forwardG < 0) {
-        const {timestampMs} = previous;
-        this.listener.onThresholdCrossing(timestampMs);
-        this.listener.onManeuver({type: 'hardBrake', timestampMs, peakG: -forwardG});
-      }
-      this.lastManeuverMs = fix.timestampMs;
-    }
+    this.track.addFix(fix);
   }
 
+  /** Decides what is pending with the data at hand. Call it at the end of a drive. */
   flush(): void {
-    this.previousFix = null;
+    this.impacts.flush();
+    this.latency.update(this.track.intervals);
+    this.judgeSteps(this.buffer.endMs);
+  }
+
+  private restart(sample: MotionSample): void {
+    this.flush();
+    this.buffer.restart(sample.timestampMs);
+    this.recentMean = scale(sample, 1 / STANDARD_GRAVITY);
+    this.nextStepMs = sample.timestampMs;
+    this.nextTickMs = sample.timestampMs + CROSSING_SPAN_MS;
+  }
+
+  private runTick(): void {
+    const nowMs = this.buffer.endMs;
+    this.nextTickMs = nowMs + TICK_MS;
+    this.checkCrossing(nowMs);
+    this.latency.update(this.track.intervals);
+    this.judgeSteps(nowMs - LOOKAHEAD_MS - this.latency.maxPlausibleLatencyMs);
+  }
+
+  private checkCrossing(nowMs: number): void {
+    const {buffer} = this;
+    const spanStartMs = nowMs - CROSSING_SPAN_MS;
+    if (
+      distance(buffer.getMean(spanStartMs, nowMs), this.recentMean) >= CROSSING_G &&
+      nowMs - this.lastCrossingMs >= CROSSING_REPEAT_MS &&
+      this.track.hasDrivenSince(nowMs - RECENT_MEAN_MS)
+    ) {
+      this.lastCrossingMs = nowMs;
+      this.listener.onThresholdCrossing(spanStartMs);
+    }
+    this.recentMean = buffer.getMean(Math.max(nowMs - RECENT_MEAN_MS, buffer.startMs), nowMs);
+  }
+
+  private judgeSteps(untilMs: number): void {
+    const {track, latency} = this;
+    for (; this.nextStepMs + STEP_MS <= untilMs; this.nextStepMs += STEP_MS) {
+      const steps = this.orientation.advance(this.nextStepMs, track.intervals, latency.latencyMs);
+      if (track.hasDrivenSince(this.nextStepMs - STEP_MS)) {
+        for (const step of steps) {
+          this.maneuvers.detect(step).forEach(maneuver => this.listener.onManeuver(maneuver));
+        }
+      }
+    }
   }
 }
