@@ -4,7 +4,6 @@ import type {SignInResponse} from '../../domain/api/callables';
 import {getErrorReason} from '../../domain/api/errorReasons';
 import type {Unsubscribe} from '../../ports/Unsubscribe';
 import type {CoreServices} from '../CoreServices';
-import {ConnectionError} from '../firebase/connectionErrors';
 import type {FirebaseConnection} from '../firebase/FirebaseConnection';
 import {withDeadline} from '../firebase/withDeadline';
 import type {PersistedStore, ReadonlyStore} from '../storage/persistedStore';
@@ -12,7 +11,7 @@ import {type AccountState, createAccountStateStore, type ReadyAccount} from './a
 import type {DeviceSecret} from './DeviceSecret';
 import type {ProfileStore} from './profileStore';
 
-interface AccountServiceOptions extends Pick<CoreServices, 'clock' | 'connectivity' | 'storage'> {
+interface AccountServiceOptions extends Pick<CoreServices, 'clock' | 'storage'> {
   connection: FirebaseConnection;
   deviceSecret: DeviceSecret;
   profile: ProfileStore;
@@ -92,16 +91,15 @@ export class AccountService {
     this.store.update({phase: 'signedOut', accessLossReason: null});
   }
 
-  /** For the `moved` phase: erases this phone and leaves the account as it is. */
+  /** Erases this phone and leaves the server as it is. */
   eraseLocalData(): Promise<void> {
+    // A running Auth could store its tokens again after the secrets are cleared.
+    this.options.connection.disconnect();
     return this.options.resetLocalData();
   }
 
-  /** Stores the decision, so that a restart resumes it. Throws while offline. */
+  /** Stores the decision, so that a restart resumes it. */
   requestDeletion(): void {
-    if (!this.options.connectivity.getState().isOnline) {
-      throw new ConnectionError('offline');
-    }
     // The `deleting` phase starts `completeDeletion`, whose request needs a new Firebase app.
     this.options.connection.disconnect();
     this.store.update({phase: 'deleting'});
@@ -109,14 +107,14 @@ export class AccountService {
 
   /** Does not sign in, because a custom token would recreate the deleted Auth user. */
   async completeDeletion(): Promise<void> {
-    const {clock, connection, resetLocalData} = this.options;
+    const {clock, connection} = this.options;
     const deviceSecret = await this.options.deviceSecret.read();
     // The secret is missing when an earlier attempt ended while it was erasing the phone.
     if (deviceSecret !== null) {
       const request = connection.callFunction('deleteAccount', {deviceSecret});
       await withDeadline(clock, this.detectAccessLoss(request));
     }
-    await resetLocalData();
+    await this.eraseLocalData();
   }
 
   private async requestOwnAccount(): Promise<SignInResponse> {

@@ -1,5 +1,288 @@
 import type {Translation} from '../Translation';
 
-export const en = {};
+export const en = {
+  profile: {
+    caption: 'Edit your name and phone numbers',
+    pending: 'Saved on this phone. It will be sent when you are online.',
+    phonesTitle: 'Emergency numbers',
+    noNumber: 'Not set',
+  },
+  driving: {
+    title: 'Driving',
+    defaultMode: 'Default mode',
+    spotAlerts: 'Accident-spot alerts',
+    spotListDate: 'List of {{date}}',
+    volume: 'Voice volume',
+    volumePercent: '{{percent}}%',
+    testVoice: 'Test the voice',
+    testSentence: 'This is how alerts will sound.',
+    testFailed: 'Could not play the voice. Try again.',
+    noVoiceTitle: 'No English voice is installed',
+    noVoiceMessage: 'Until you install one, alerts appear as notifications and are not spoken.',
+    installVoice: 'Install a voice',
+  },
+  family: {
+    title: 'Family',
+    shareByDefault: 'Share results by default',
+    shareByDefaultCaption: 'Family see scores, never routes or video',
+  },
+  clips: {
+    title: 'Dashcam clips',
+    retention: 'Keep auto clips for',
+    retentionCaption: 'Clips that you saved yourself and clips of an impact are always kept.',
+    days: '{{days}} days',
+    unlimited: 'No limit',
+    storage: 'Storage used',
+    storageValue: '{{megabytes}} MB · {{clipCount}} of {{maxClipCount}} clips',
+    expireTitle_one: 'Delete {{count}} older clip?',
+    expireTitle_other: 'Delete {{count}} older clips?',
+    expireMessage: 'Auto clips older than {{days}} days will be deleted now, for good.',
+  },
+  display: {
+    title: 'Display',
+    language: 'Language',
+    theme: 'Theme',
+    systemLanguage: 'Phone’s language',
+    themes: {system: 'Automatic', light: 'Light', dark: 'Dark'},
+  },
+  about: {
+    title: 'Safety and privacy',
+    safetyNotice: 'Safety notice',
+    emergency: 'Accident or breakdown help',
+  },
+  account: {
+    title: 'Account',
+    transferOutCaption: 'Get a transfer code',
+    transferInCaption: 'Enter a transfer code',
+  },
+  permissions: {
+    title: 'Permissions',
+    summary: '{{grantedCount}} of {{totalCount}} allowed',
+    intro: 'If you only watch over family, notifications are all you need.',
+    location: {
+      name: 'Location',
+      purpose: 'Measures speed and distance. Drives cannot start without it.',
+      allow: 'Allow location',
+    },
+    camera: {
+      name: 'Camera',
+      purpose: 'Records Dashcam clips. Pocket mode works without it.',
+      allow: 'Allow the camera',
+    },
+    notifications: {
+      name: 'Notifications',
+      purpose: 'Tells you when family share a result.',
+      allow: 'Allow notifications',
+    },
+    status: {
+      checking: 'Checking…',
+      granted: 'Allowed',
+      denied: 'Not allowed',
+      blocked: 'Not allowed',
+      approximate: 'Approximate only',
+      unavailable: 'Turned off',
+    },
+    motionNote:
+      'The motion sensor needs no permission. If it does not respond, a drive is saved without a score.',
+  },
+  privacy: {
+    title: 'Privacy',
+    phone: {
+      title: 'Stays on this phone',
+      routes: 'Your routes, where each event happened, and your saved destinations.',
+      clips: 'Dashcam clips. They have no sound, and leave the phone only if you export one.',
+    },
+    server: {
+      title: 'The server holds',
+      profile: 'Your display name, emergency numbers, sharing and alert choices, and family links.',
+      results: 'The results that you share, without any location.',
+      trophies:
+        'Your trophies and progress. To award them, each drive’s time, score and distance are sent, shared or not. Only the totals are kept.',
+    },
+    family: {
+      title: 'Your family sees',
+      drives:
+        'Your name, and for each shared drive its time, mode, score, distance and event counts.',
+      aptitude: 'The grade and scores of each shared aptitude check.',
+      never:
+        'Never your location, routes, clips or phone numbers. Unlinking hides your past results too.',
+    },
+    others: {
+      title: 'Other services',
+      maps: 'When a detailed map is shown, Mapbox learns which area is on screen. For directions or a search, Google Maps gets the place.',
+    },
+  },
+  transferOut: {
+    title: 'Move to a new phone',
+    intro:
+      'A transfer code moves your account to another phone. It is also the only way back in if this phone is lost or broken.',
+    issue: 'Get a transfer code',
+    issueNote: 'Any code that you got earlier stops working.',
+    failureTitle: 'Could not get a code',
+    codeTitle: 'Your transfer code',
+    codeNote:
+      'Write it down and keep it away from this phone. It works once, never expires, and is not shown again.',
+    secretTitle: 'Keep the code secret',
+    secretMessage:
+      'Anyone with this code can take over your account. No insurer, official or support desk will ask for it.',
+    nextStep:
+      'On the new phone, open Yonna Drive, tap “Moving from another phone?” and enter the code.',
+  },
+  deleteAccount: {
+    title: 'Delete account',
+    heading: 'This deletes everything',
+    message: 'It cannot be undone.',
+    server: 'Your name, phone numbers, trophies and shared results are deleted from the server.',
+    family: 'Your family links end, and your family no longer sees your results.',
+    phone: 'Every drive, clip, destination and setting on this phone is erased.',
+    transferHint: 'Only changing phones? Keep your account with a transfer code.',
+    offline: 'Connect to the internet to delete your account.',
+    submit: 'Delete my account',
+    confirmTitle: 'Delete your account for good?',
+    confirmMessage: 'Your drives, clips and family links cannot be brought back.',
+    confirm: 'Delete everything',
+  },
+};
 
-export const ja: Translation<typeof en> = {};
+export const ja: Translation<typeof en> = {
+  profile: {
+    caption: '名前と電話番号を変更する',
+    pending: 'このスマホに保存しました。接続できしだい送信します。',
+    phonesTitle: '緊急時の連絡先',
+    noNumber: '未登録',
+  },
+  driving: {
+    title: '運転',
+    defaultMode: 'いつも使う記録方法',
+    spotAlerts: '事故多発地点のお知らせ',
+    spotListDate: '{{date}}時点の情報',
+    volume: '音声の大きさ',
+    volumePercent: '{{percent}}%',
+    testVoice: '音声を試す',
+    testSentence: 'この大きさでご案内します。',
+    testFailed: '音声を再生できませんでした。もう一度お試しください。',
+    noVoiceTitle: '日本語の音声が入っていません',
+    noVoiceMessage: '音声を追加するまで、お知らせは読み上げずに通知で表示します。',
+    installVoice: '音声を追加する',
+  },
+  family: {
+    title: '家族',
+    shareByDefault: '結果をいつも共有する',
+    shareByDefaultCaption: '点数は伝わりますが、道のりや動画は伝わりません',
+  },
+  clips: {
+    title: 'ドラレコの動画',
+    retention: '自動で保存した動画を残す期間',
+    retentionCaption: '自分で保存した動画と、衝撃を検知した動画は消えません。',
+    days: '{{days}}日間',
+    unlimited: '無期限',
+    storage: '使用中の容量',
+    storageValue: '{{megabytes}} MB · {{clipCount}}本（最大{{maxClipCount}}本）',
+    expireTitle_other: '古い動画{{count}}本を削除しますか？',
+    expireMessage:
+      '自動で保存してから{{days}}日を過ぎた動画を、今すぐ削除します。元には戻せません。',
+  },
+  display: {
+    title: '表示',
+    language: '言語（Language）',
+    theme: '画面の色',
+    systemLanguage: 'スマホと同じ',
+    themes: {system: '自動', light: '明るい', dark: '暗い'},
+  },
+  about: {
+    title: '安全とプライバシー',
+    safetyNotice: '安全上のご注意',
+    emergency: '事故・故障のときの手順を見る',
+  },
+  account: {
+    title: 'アカウント',
+    transferOutCaption: '引き継ぎコードを発行する',
+    transferInCaption: '引き継ぎコードを入力する',
+  },
+  permissions: {
+    title: 'アプリへの許可',
+    summary: '{{totalCount}}件中{{grantedCount}}件を許可しています',
+    intro: 'ご家族を見守るだけなら、必要なのは通知だけです。',
+    location: {
+      name: '位置情報',
+      purpose: '速度と距離を測ります。許可しないと、運転の記録を始められません。',
+      allow: '位置情報を許可する',
+    },
+    camera: {
+      name: 'カメラ',
+      purpose: 'ドラレコの録画に使います。許可しなくても、ポケットで記録できます。',
+      allow: 'カメラを許可する',
+    },
+    notifications: {
+      name: '通知',
+      purpose: 'ご家族が結果を共有したときにお知らせします。',
+      allow: '通知を許可する',
+    },
+    status: {
+      checking: '確認中…',
+      granted: '許可済み',
+      denied: '未許可',
+      blocked: '未許可',
+      approximate: 'おおよその位置のみ',
+      unavailable: 'オフ',
+    },
+    motionNote:
+      '動きのセンサーに許可は要りません。センサーが反応しないときは、採点せずに記録します。',
+  },
+  privacy: {
+    title: 'プライバシー',
+    phone: {
+      title: 'このスマホの中だけにあるもの',
+      routes: '走った道のり、急ブレーキなどがあった場所、登録した目的地。',
+      clips: 'ドラレコの動画。音は入りません。ご自身で送らない限り、スマホの外には出ません。',
+    },
+    server: {
+      title: 'サーバーに保存するもの',
+      profile: 'お名前、緊急時の連絡先、共有とお知らせの設定、家族とのつながり。',
+      results: '共有した結果。位置の情報は含みません。',
+      trophies:
+        'トロフィーとその進み具合。判定のため、共有しない運転でも日時・点数・距離を送ります。残すのは集計だけです。',
+    },
+    family: {
+      title: 'ご家族に見えるもの',
+      drives: 'お名前と、共有した運転の日時、記録方法、点数、距離、急ブレーキなどの回数。',
+      aptitude: '共有した適性チェックの判定と点数。',
+      never:
+        '現在地、道のり、動画、電話番号は見えません。つながりを解除すると、過去の結果も見えなくなります。',
+    },
+    others: {
+      title: 'ほかのサービス',
+      maps: '詳しい地図を表示するときは、その範囲がMapboxに伝わります。道案内や検索では、その場所をGoogleマップに渡します。',
+    },
+  },
+  transferOut: {
+    title: '新しいスマホに引き継ぐ',
+    intro:
+      '引き継ぎコードを使うと、アカウントを別のスマホに移せます。スマホをなくしたり壊したりしたときも、このコードがないと元に戻せません。',
+    issue: '引き継ぎコードを発行する',
+    issueNote: '以前に発行したコードは使えなくなります。',
+    failureTitle: '発行できませんでした',
+    codeTitle: '引き継ぎコード',
+    codeNote:
+      '紙に書き写して、スマホとは別に保管してください。期限はなく、1回だけ使えます。この画面を閉じると、もう表示できません。',
+    secretTitle: '他人には教えないでください',
+    secretMessage:
+      'コードを知っている人は、アカウントを自分のものにできます。保険会社や役所、サポート窓口がコードを聞くことはありません。',
+    nextStep:
+      '新しいスマホでこのアプリを開き、「機種変更の方はこちら」からコードを入力してください。',
+  },
+  deleteAccount: {
+    title: 'アカウントの削除',
+    heading: 'すべてのデータが消えます',
+    message: '削除すると、元には戻せません。',
+    server: 'お名前、電話番号、トロフィー、共有した結果をサーバーから削除します。',
+    family: '家族とのつながりが解除され、ご家族から結果が見えなくなります。',
+    phone: 'このスマホの運転記録、動画、目的地、設定をすべて消します。',
+    transferHint: '機種変更なら、削除せずに引き継ぎコードでアカウントを移せます。',
+    offline: '削除するには、インターネットに接続してください。',
+    submit: 'アカウントを削除する',
+    confirmTitle: '本当に削除しますか？',
+    confirmMessage: '運転記録、動画、家族とのつながりは、元に戻せません。',
+    confirm: 'すべて削除する',
+  },
+};
