@@ -1,0 +1,10 @@
+import {getDocs, type Query, type QueryDocumentSnapshot} from 'firebase/firestore';
+
+/** Rejects when the server is unreachable: `getDocs` then resolves with an empty cached result. */
+export async function fetchDocuments(query: Query): Promise<QueryDocumentSnapshot[]> {
+  const snapshot = await getDocs(query);
+  if (snapshot.metadata.fromCache) {
+    throw new Error('Firestore is unreachable: the query result has fromCache = true');
+  }
+  return snapshot.docs;
+}
