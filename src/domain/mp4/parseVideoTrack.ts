@@ -10,6 +10,13 @@ const MAX_TIME_TICKS = 3600 * TICKS_PER_SECOND;
 const VISUAL_SAMPLE_ENTRY_FIELDS_SIZE = 78;
 const GEOMETRY_SIZE = 44;
 
+/** In the media's timescale, before the edit list is applied. */
+interface MediaTimes {
+  times: {decodeTime: number; presentationTime: number}[];
+  start: number;
+  end: number;
+}
+
 function findVideoTrak(moov: Box): Box {
   const trak = moov
     .readChildren()
@@ -58,8 +65,7 @@ function parseFormat(trak: Box, stsd: Box): Pick<VideoTrack, 'format' | 'codecCo
   };
 }
 
-/** In the media's timescale. */
-function calculateMediaTimes({durations, compositionOffsets}: SampleTable) {
+function calculateMediaTimes({durations, compositionOffsets}: SampleTable): MediaTimes {
   // Decoding moves earlier by the most negative offset, so that it never follows presentation.
   const decodeShift = compositionOffsets.reduce((minimum, offset) => Math.min(minimum, offset), 0);
   let elapsed = 0;

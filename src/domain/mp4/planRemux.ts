@@ -27,7 +27,7 @@ interface Part {
   mediaEndTicks: number;
 }
 
-export interface RemuxPlan {
+interface RemuxPlan {
   movie: Movie;
   parts: Part[];
   /** Null when the mark lies outside the output. */
@@ -54,7 +54,12 @@ function calculateOriginTicks({track, startMs}: RemuxSource, previous: Part | un
 }
 
 /** Takes the samples that present `fromTicks` to `untilTicks`, and those that they need. */
-function cutPart(source: RemuxSource, originTicks: number, fromTicks: number, untilTicks: number) {
+function cutPart(
+  source: RemuxSource,
+  originTicks: number,
+  fromTicks: number,
+  untilTicks: number,
+): Part {
   const {samples, endTicks} = source.track;
   let firstIndex = 0;
   let lastIndex = 0;

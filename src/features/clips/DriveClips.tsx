@@ -1,0 +1,3 @@
+export function DriveClips(): null {
+  return null;
+}

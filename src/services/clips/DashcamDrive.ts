@@ -1,0 +1,104 @@
+import {v4 as uuid} from 'uuid';
+import {isProtected, type ClipCause} from '../../domain/clips/clip';
+import {
+  createClipRequest,
+  getCooldownEndMs,
+  isWritten,
+  mergeTrigger,
+  PRE_TRIGGER_MS,
+  type ClipRequest,
+} from '../../domain/clips/clipRequest';
+import {MAX_CLIP_COUNT} from '../../domain/clips/retention';
+import {calculateRotationMs} from '../../domain/clips/rotation';
+import {hasVideoSince, MAX_TRIGGER_DELAY_MS} from '../../domain/clips/session';
+import type {LatLng} from '../../domain/geo/coordinates';
+import {clamp} from '../../domain/math';
+import type {Clock} from '../../ports/Clock';
+import type {ClipLibrary} from './ClipLibrary';
+import type {SessionJournal} from './SessionJournal';
+
+/** `saving`: the trigger's moment will be in a clip. The others say why it will not. */
+export type TriggerResult = 'saving' | 'tooSoon' | 'notSaved' | 'limitReached';
+
+/** The triggers of the dashcam drive in progress, which decide when its segments rotate. */
+export class DashcamDrive {
+  position: LatLng | null = null;
+
+  private crossingMs: number | null = null;
+  private impactTimesMs: number[] = [];
+
+  constructor(
+    readonly id: string,
+    private readonly clock: Clock,
+    private readonly journal: SessionJournal,
+    private readonly library: ClipLibrary,
+  ) {}
+
+  /** `at` is epoch milliseconds. */
+  addThresholdCrossing(at: number): void {
+    const crossingMs = this.toMonotonicMs(at);
+    if (!this.findCoolingRequest(crossingMs)) {
+      this.crossingMs = crossingMs;
+    }
+  }
+
+  addTrigger(cause: ClipCause, isCameraAvailable: boolean): TriggerResult {
+    const triggerMs = this.toMonotonicMs(cause.triggeredAt);
+    if (cause.trigger === 'impact') {
+      const recentTimesMs = this.impactTimesMs.filter(
+        timeMs => timeMs > triggerMs - PRE_TRIGGER_MS,
+      );
+      this.impactTimesMs = [...recentTimesMs, triggerMs];
+    }
+    const coolingRequest = this.findCoolingRequest(triggerMs);
+    if (coolingRequest) {
+      const request = mergeTrigger(coolingRequest, cause, triggerMs);
+      this.journal.updateRequest(this.id, request.clipId, request);
+      return triggerMs < request.endMs ? 'saving' : 'tooSoon';
+    }
+    const session = this.journal.get(this.id);
+    if (!session || !(isCameraAvailable || hasVideoSince(session, triggerMs - PRE_TRIGGER_MS))) {
+      return 'notSaved';
+    }
+    if (this.countProtectedClips() >= MAX_CLIP_COUNT) {
+      return 'limitReached';
+    }
+    this.journal.update(this.id, ({requests}) => ({
+      requests: [...requests, createClipRequest(uuid(), cause, triggerMs)],
+    }));
+    return 'saving';
+  }
+
+  getRotationMs(segmentStartMs: number): number {
+    const {crossingMs, impactTimesMs} = this;
+    const requests = this.listRequests();
+    return calculateRotationMs(segmentStartMs, {requests, crossingMs, impactTimesMs});
+  }
+
+  private listRequests(): ClipRequest[] {
+    return this.journal.get(this.id)?.requests ?? [];
+  }
+
+  private findCoolingRequest(timeMs: number): ClipRequest | undefined {
+    return this.listRequests().find(request => timeMs < getCooldownEndMs(request));
+  }
+
+  /** Includes the clips that are requested and not written yet. */
+  private countProtectedClips(): number {
+    const requestedIds = this.journal
+      .list()
+      .flatMap(session => session.requests)
+      .filter(request => !isWritten(request) && isProtected(request.cause))
+      .map(request => request.clipId);
+    const savedIds = this.library
+      .list()
+      .filter(isProtected)
+      .map(clip => clip.id);
+    return new Set([...requestedIds, ...savedIds]).size;
+  }
+
+  /** The clamp contains a change of the wall clock between the moment and its report. */
+  private toMonotonicMs(at: number): number {
+    return this.clock.monotonicNow() - clamp(this.clock.now() - at, 0, MAX_TRIGGER_DELAY_MS);
+  }
+}
