@@ -1,7 +1,7 @@
 import {z} from 'zod';
 
 /** The part of a Firestore `Timestamp` that the client SDK and the Admin SDK have in common. */
-export interface ServerTimestamp {
+interface ServerTimestamp {
   toMillis(): number;
 }
 

@@ -29,4 +29,3 @@ export const notificationSchema = z.discriminatedUnion('type', [
   }),
   z.object({...commonFields, type: z.literal('watcherLinked')}),
 ]);
-export type FamilyNotification = z.infer<typeof notificationSchema>;

@@ -14,7 +14,7 @@ export const trophyDriveSchema = z.object({
   score: scoreSchema.nullable(),
   scoredDistanceKm: distanceKmSchema,
 });
-export type TrophyDrive = z.infer<typeof trophyDriveSchema>;
+type TrophyDrive = z.infer<typeof trophyDriveSchema>;
 
 /** The document `users/{uid}/trophies/{code}`. `earnedAt` is the drive's `endedAt`. */
 export const earnedTrophySchema = z.object({
@@ -22,7 +22,6 @@ export const earnedTrophySchema = z.object({
   earnedAt: z.number(),
   driveId: z.string(),
 });
-export type EarnedTrophy = z.infer<typeof earnedTrophySchema>;
 
 const trophyCountersSchema = z.object({
   driveCount: z.int(),
