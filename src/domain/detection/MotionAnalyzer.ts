@@ -9,7 +9,7 @@ import {ManeuverDetector} from './ManeuverDetector';
 import {OrientationTracker} from './OrientationTracker';
 import {STEP_MS} from './step';
 import {MANEUVER_THRESHOLDS, type ManeuverThresholds} from './thresholds';
-import {distance, scale, type Vector, ZERO_VECTOR} from './vector';
+import {norm, normalize, projectOntoPlane, scale, type Vector, ZERO_VECTOR} from './vector';
 
 /** A step is judged once GPS has reported on this much time after it. */
 const LOOKAHEAD_MS = 2500;
@@ -18,10 +18,10 @@ const TICK_MS = 250;
 const MAX_SAMPLE_GAP_MS = SECOND_MS;
 /** In (m/s²)². No phone measures 100 g. */
 const MAX_SQUARED_MAGNITUDE = (100 * STANDARD_GRAVITY) ** 2;
-/** The checks that cannot wait for GPS take the mean over this span as gravity. */
-const RECENT_MEAN_MS = 10 * SECOND_MS;
-/** Below every threshold, because the recent mean is only a rough estimate of gravity. */
-const CROSSING_G = 0.24;
+/** Impacts cannot wait for GPS, so they take the mean over this span as gravity. */
+const RECENT_MEAN_MS = 2 * SECOND_MS;
+/** A crossing is an early warning in any horizontal direction, a little below every threshold. */
+const CROSSING_G = 0.26;
 const CROSSING_SPAN_MS = 400;
 const CROSSING_REPEAT_MS = SECOND_MS;
 
@@ -49,10 +49,7 @@ export class MotionAnalyzer {
     this.maneuvers = new ManeuverDetector(this.buffer, thresholds);
     this.impacts = new ImpactDetector(this.track, {
       onImpact: impact => listener.onImpact(impact),
-      onDrop: landedAtMs => {
-        this.judgeSteps(this.buffer.endMs - SECOND_MS);
-        this.orientation.reset(landedAtMs);
-      },
+      onDrop: landedAtMs => this.handleDrop(landedAtMs),
     });
   }
 
@@ -95,26 +92,30 @@ export class MotionAnalyzer {
     this.nextTickMs = sample.timestampMs + CROSSING_SPAN_MS;
   }
 
+  /** The steps before the fall are judged now, while their orientation is still known. */
+  private handleDrop(landedAtMs: number): void {
+    this.judgeSteps(this.buffer.endMs - STEP_MS);
+    this.orientation.reset(landedAtMs);
+  }
+
   private runTick(): void {
-    const nowMs = this.buffer.endMs;
+    const {buffer} = this;
+    const nowMs = buffer.endMs;
     this.nextTickMs = nowMs + TICK_MS;
     this.checkCrossing(nowMs);
+    this.recentMean = buffer.getMean(Math.max(nowMs - RECENT_MEAN_MS, buffer.startMs), nowMs);
     this.latency.update(this.track.intervals);
     this.judgeSteps(nowMs - LOOKAHEAD_MS - this.latency.maxPlausibleLatencyMs);
   }
 
   private checkCrossing(nowMs: number): void {
-    const {buffer} = this;
     const spanStartMs = nowMs - CROSSING_SPAN_MS;
-    if (
-      distance(buffer.getMean(spanStartMs, nowMs), this.recentMean) >= CROSSING_G &&
-      nowMs - this.lastCrossingMs >= CROSSING_REPEAT_MS &&
-      this.track.hasDrivenSince(nowMs - RECENT_MEAN_MS)
-    ) {
+    const up = normalize(this.orientation.latestGravity ?? this.recentMean);
+    const horizontalG = norm(projectOntoPlane(this.buffer.getMean(spanStartMs, nowMs), up));
+    if (horizontalG >= CROSSING_G && nowMs - this.lastCrossingMs >= CROSSING_REPEAT_MS) {
       this.lastCrossingMs = nowMs;
       this.listener.onThresholdCrossing(spanStartMs);
     }
-    this.recentMean = buffer.getMean(Math.max(nowMs - RECENT_MEAN_MS, buffer.startMs), nowMs);
   }
 
   private judgeSteps(untilMs: number): void {

@@ -44,6 +44,11 @@ export class OrientationTracker {
 
   constructor(private readonly buffer: AccelerationBuffer) {}
 
+  /** Some seconds old. Null at first and after a move. */
+  get latestGravity(): Vector | null {
+    return this.gravity.current;
+  }
+
   /** The phone will lie in an unknown orientation from `settledAtMs` on. */
   reset(settledAtMs: number): void {
     this.axis.clear();

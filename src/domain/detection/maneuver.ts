@@ -14,7 +14,7 @@ export interface Impact {
 }
 
 export interface MotionListener {
-  /** A threshold was crossed. `onManeuver` may follow, up to 4 s after the manoeuvre. */
+  /** A threshold was crossed. `onManeuver` may follow, about 4 s plus the GPS latency later. */
   onThresholdCrossing(timestampMs: number): void;
   onManeuver(maneuver: Maneuver): void;
   onImpact(impact: Impact): void;
