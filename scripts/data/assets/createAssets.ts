@@ -1,14 +1,9 @@
 import type {AreasAsset, BaseMapAsset, PlacesAsset} from '../../../src/domain/places/assetFormats';
-import {
-  readIntersections,
-  readPlaceFile,
-  readPlaces,
-  type SourcePlace,
-} from '../sources/readPlaces';
-import {STARTER_PLACES_PATH} from '../sources/sourceDirectory';
+import {readIntersections, readPlaces, type SourcePlace} from '../sources/readPlaces';
 import {buildAreas} from './buildAreas';
 import {buildBaseMap} from './buildBaseMap';
 import {roundPosition} from '../geometry';
+import {addEnglishNames, readStarterPlaces} from './starterPlaces';
 
 export interface Assets {
   places: PlacesAsset;
@@ -37,13 +32,16 @@ function groupPlaces(places: readonly SourcePlace[]): PlacesAsset {
 export function createAssets(sourceDirectory: string | null): Assets {
   if (sourceDirectory === null) {
     return {
-      places: groupPlaces(readPlaceFile(STARTER_PLACES_PATH)),
+      places: groupPlaces(readStarterPlaces()),
       areas: {municipalities: [], towns: []},
       baseMap: {islands: [], roads: []},
     };
   }
   return {
-    places: groupPlaces([...readPlaces(sourceDirectory), ...readIntersections(sourceDirectory)]),
+    places: groupPlaces([
+      ...addEnglishNames(readPlaces(sourceDirectory)),
+      ...readIntersections(sourceDirectory),
+    ]),
     areas: buildAreas(sourceDirectory),
     baseMap: buildBaseMap(sourceDirectory),
   };
