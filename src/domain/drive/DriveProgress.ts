@@ -29,14 +29,19 @@ export class DriveProgress {
     this.odometer.addFix(fix);
   }
 
+  flush(): void {
+    this.odometer.flush();
+  }
+
   getTotals(now: number): DriveTotals {
+    const lastPoint = this.recentPoints.at(-1);
     const scoredDistanceM = this.coverage.hasSamples ? this.distanceM - this.unscoredDistanceM : 0;
     return {
       endedAt: Math.round(now),
       distanceKm: Math.round(this.distanceM) / 1000,
       scoredDistanceKm: Math.round(clamp(scoredDistanceM, 0, this.distanceM)) / 1000,
       missingMotionMs: Math.round(this.coverage.getMissingMs(now)),
-      endPosition: this.findPosition(now),
+      endPosition: lastPoint ? toPosition(lastPoint) : null,
     };
   }
 
@@ -62,7 +67,7 @@ export class DriveProgress {
     }
     this.accountedMissingMs = missingMs;
 
-    const point = {...toPosition(fix), at: Math.round(fix.timestampMs)};
+    const point = {lat: fix.lat, lng: fix.lng, at: Math.round(fix.timestampMs)};
     this.recentPoints.push(point);
     if (this.recentPoints.length > RECENT_POINT_COUNT) {
       this.recentPoints.shift();

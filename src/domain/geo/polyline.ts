@@ -2,7 +2,7 @@ import {decode, encode} from '@googlemaps/polyline-codec';
 import simplify from 'simplify-js';
 import {calculateOffset, type LatLng} from './coordinates';
 
-const SIMPLIFICATION_TOLERANCE_M = 3;
+const SIMPLIFICATION_TOLERANCE_M = 5;
 
 /** Keeps the ends and the points that give `route` its shape. */
 export function simplifyRoute<Point extends LatLng>(route: readonly Point[]): Point[] {

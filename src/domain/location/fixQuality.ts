@@ -8,6 +8,8 @@ export const MAX_FIX_INTERVAL_MS = 5 * SECOND_MS;
 const MAX_PRECISE_ACCURACY_M = 50;
 const ASSUMED_ACCURACY_M = 5;
 const MAX_SPEED_MPS = 80;
+/** Both in m/s². */
+const MAX_PEAK_ACCELERATION = 12;
 const MAX_SUSTAINED_ACCELERATION = 5;
 /** Phones misplace a fix by this much beyond the accuracy that they report. */
 const POSITION_TOLERANCE_M = 40;
@@ -45,13 +47,20 @@ export function removeVelocity(fix: Fix): Fix {
   return {...fix, speedMps: null, headingDeg: null};
 }
 
+export function isSpeedChangePossible(
+  fromMps: number,
+  toMps: number,
+  durationSec: number,
+): boolean {
+  return Math.abs(toMps - fromMps) <= MAX_PEAK_ACCELERATION * Math.max(durationSec, 1);
+}
+
 /** Whether a vehicle can get from `from` to `to` in the time between them. */
 export function isReachable(from: Fix, to: Fix): boolean {
   const durationSec = (to.timestampMs - from.timestampMs) / SECOND_MS;
   // A speed of 0 can mean unknown, so it sets no bound.
-  const speedBoundMps = from.speedMps
-    ? Math.max(from.speedMps, to.speedMps ?? 0) + MAX_SUSTAINED_ACCELERATION * durationSec
-    : MAX_SPEED_MPS;
+  const knownSpeedMps = Math.max(from.speedMps ?? 0, to.speedMps ?? 0) || MAX_SPEED_MPS;
+  const speedBoundMps = knownSpeedMps + MAX_SUSTAINED_ACCELERATION * durationSec;
   const toleranceM = POSITION_TOLERANCE_M + getAccuracyM(from) + getAccuracyM(to);
   const rangeM = Math.min(speedBoundMps, MAX_SPEED_MPS) * durationSec + toleranceM;
   return calculateDistanceM(from, to) <= rangeM;

@@ -2,7 +2,7 @@ import type {Fix, RawFix} from '../drive/sensorData';
 import {calculateBearingDeg, calculateDistanceM, RADIANS_PER_DEGREE} from '../geo/coordinates';
 import {sum} from '../math';
 import {SECOND_MS} from '../units';
-import {getAccuracyM, MAX_FIX_INTERVAL_MS} from './fixQuality';
+import {getAccuracyM, isSpeedChangePossible, MAX_FIX_INTERVAL_MS} from './fixQuality';
 
 type Velocity = Pick<Fix, 'speedMps' | 'headingDeg'>;
 
@@ -18,7 +18,8 @@ const AT_REST: Velocity = {speedMps: 0, headingDeg: null};
 
 /** A slower displacement cannot be told from position noise. */
 const MIN_STEP_SPEED_MPS = 1.5;
-const MAX_ACCELERATION = 12;
+/** The mean speed of a longer step would smooth a brake away. */
+const MAX_STEP_DURATION_SEC = 1.5;
 const MAX_HEADING_CHANGE_DEG = 60;
 const MAX_NORTH_ERROR_DEG = 30;
 const RECENT_MOTION_MS = 3 * SECOND_MS;
@@ -38,10 +39,6 @@ function measureStep(from: Fix, to: RawFix): Step {
   return {durationSec, speedMps, headingDeg: calculateBearingDeg(from, to)};
 }
 
-function isSpeedChangePossible(fromMps: number, toMps: number, {durationSec}: Step): boolean {
-  return Math.abs(toMps - fromMps) <= MAX_ACCELERATION * Math.max(durationSec, 1);
-}
-
 /** Whether the last fixes of `path` lead away in one direction, which jitter does not. */
 function isSteadyMovement(path: readonly Fix[]): boolean {
   const end = path[path.length - 1];
@@ -59,8 +56,8 @@ function checkReportedVelocity(fix: RawFix, step: Step, previousMps: number | nu
   const speedMps = fix.speedMps ?? 0;
   const isSpike =
     previousMps !== null &&
-    !isSpeedChangePossible(previousMps, speedMps, step) &&
-    !isSpeedChangePossible(step.speedMps, speedMps, step);
+    !isSpeedChangePossible(previousMps, speedMps, step.durationSec) &&
+    !isSpeedChangePossible(step.speedMps, speedMps, step.durationSec);
   if (isSpike) {
     return UNKNOWN;
   }
@@ -86,7 +83,8 @@ function deriveVelocity(fix: RawFix, step: Step, history: readonly Fix[]): Veloc
   if (reference?.speedMps && reference.speedMps >= MIN_STEP_SPEED_MPS) {
     const {speedMps, headingDeg} = reference;
     const continuesMotion =
-      isSpeedChangePossible(speedMps, step.speedMps, step) &&
+      step.durationSec <= MAX_STEP_DURATION_SEC &&
+      isSpeedChangePossible(speedMps, step.speedMps, step.durationSec) &&
       isWithinAngle(headingDeg ?? step.headingDeg, step.headingDeg, MAX_HEADING_CHANGE_DEG);
     return continuesMotion ? stepVelocity : UNKNOWN;
   }

@@ -105,6 +105,7 @@ export class DriveSession {
   /** Stops, decides the pending manoeuvres and writes the final checkpoint. */
   finish(endReason: 'user' | 'automatic'): Recording {
     this.stop();
+    this.progress.flush();
     this.analyzer.flush();
     const tailCut = endReason === 'automatic' ? this.lastDrivingTotals : {};
     const summary = {...this.createSummary(), ...tailCut, endReason};
@@ -131,9 +132,10 @@ export class DriveSession {
   }
 
   private addSample({timestampMs, x, y, z}: MotionSample): void {
-    const at = this.clock.fromWallTime(timestampMs);
+    const ageMs = this.options.core.clock.now() - timestampMs;
+    const at = this.clock.now() - ageMs;
     // A sample stamped before the wall clock was set back appears to come from the future.
-    const isValid = Number.isFinite(x + y + z) && at <= this.clock.now() + SECOND_MS;
+    const isValid = Number.isFinite(x + y + z) && ageMs >= -SECOND_MS;
     if (isValid && this.coverage.addSample(at)) {
       this.analyzer.addSample({timestampMs: at, x, y, z});
     }
