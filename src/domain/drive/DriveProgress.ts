@@ -5,8 +5,8 @@ import {Odometer} from './Odometer';
 import type {DriveTotals, RoutePoint} from './recording';
 import type {Fix} from './sensorData';
 
-/** Enough to place an event that is confirmed late. */
-const RECENT_POINT_COUNT = 30;
+/** Enough to locate a manoeuvre in a tunnel, which can be confirmed 5 min late. */
+const RECENT_POINT_COUNT = 360;
 
 function toPosition({lat, lng}: LatLng): LatLng {
   return {lat, lng};
