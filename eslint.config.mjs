@@ -71,7 +71,7 @@ export default defineConfig(
   tseslint.configs.strict,
   reactHooks.configs.flat.recommended,
   {
-    languageOptions: {globals: globals.node},
+    languageOptions: {globals: globals.node, parserOptions: {ecmaFeatures: {jsx: true}}},
     rules: {
       curly: 'error',
       eqeqeq: 'error',

@@ -10,6 +10,7 @@ const untranspiledPackages = [
   'flatqueue',
   'kdbush',
   'p-timeout',
+  'plist',
   'robust-predicates',
   'standard-navigation',
   'tinybench',

@@ -1,9 +1,4 @@
-import {
-  DarkTheme,
-  DefaultTheme,
-  NavigationContainer,
-  useNavigationContainerRef,
-} from '@react-navigation/native';
+import {DarkTheme, DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {useMemo, type ReactElement} from 'react';
 import {useStore} from 'zustand';
 import {AptitudeCheckScreen} from '../features/aptitude/AptitudeCheckScreen';
@@ -16,9 +11,6 @@ import {ProfileSetupScreen} from '../features/auth/ProfileSetupScreen';
 import {TransferInScreen} from '../features/auth/TransferInScreen';
 import {WelcomeScreen} from '../features/auth/WelcomeScreen';
 import {ClipPlayerScreen} from '../features/clips/ClipPlayerScreen';
-import {DriveDiscardedScreen} from '../features/drive/DriveDiscardedScreen';
-import {DriveResultScreen} from '../features/drive/DriveResultScreen';
-import {DriveScreen} from '../features/drive/DriveScreen';
 import {EmergencyScreen} from '../features/emergency/EmergencyScreen';
 import {FeedScreen} from '../features/family/FeedScreen';
 import {InviteScreen} from '../features/family/InviteScreen';
@@ -34,15 +26,15 @@ import {TransferOutScreen} from '../features/settings/TransferOutScreen';
 import {TrophiesScreen} from '../features/trophies/TrophiesScreen';
 import {useServices} from '../services/ServicesContext';
 import {usePalette} from '../shared/theme/ThemeContext';
-import {Stack, type StackRoutes} from './routes';
+import {DriveDiscardedRoute, DriveResultRoute, DriveRoute} from './driveRoutes';
+import {Stack} from './routes';
 import {TabNavigator} from './TabNavigator';
 
 const MAIN_SCREENS = (
   <>
     <Stack.Screen name="Tabs" component={TabNavigator} />
-    <Stack.Screen name="Drive" component={DriveScreen} />
-    <Stack.Screen name="DriveResult" component={DriveResultScreen} />
-    <Stack.Screen name="DriveDiscarded" component={DriveDiscardedScreen} />
+    <Stack.Screen name="DriveResult" component={DriveResultRoute} />
+    <Stack.Screen name="DriveDiscarded" component={DriveDiscardedRoute} />
     <Stack.Screen name="ClipPlayer" component={ClipPlayerScreen} />
     <Stack.Screen name="Trophies" component={TrophiesScreen} />
     <Stack.Screen name="Aptitude" component={AptitudeScreen} />
@@ -67,14 +59,23 @@ const SCREENS_BY_PHASE = {
   signedOut: <Stack.Screen name="Welcome" component={WelcomeScreen} />,
   needsProfile: <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />,
   ready: MAIN_SCREENS,
+  // A drive replaces the whole stack, so no gesture leaves it and no other screen does any work.
+  driving: (
+    <Stack.Screen
+      name="Drive"
+      component={DriveRoute}
+      options={{orientation: 'default', animation: 'none'}}
+    />
+  ),
   moved: <Stack.Screen name="AccountMoved" component={AccountMovedScreen} />,
   deleting: <Stack.Screen name="AccountDeleting" component={AccountDeletingScreen} />,
 };
 
 export function RootNavigator(): ReactElement {
-  const {account} = useServices();
-  const phase = useStore(account.state, state => state.phase);
-  const navigationRef = useNavigationContainerRef<StackRoutes>();
+  const {account, recorder} = useServices();
+  const accountPhase = useStore(account.state, state => state.phase);
+  const isDriving = useStore(recorder.store, state => state.activeDrive !== null);
+  const phase = isDriving ? 'driving' : accountPhase;
   const {isDark, background} = usePalette();
   const theme = useMemo(() => {
     const baseTheme = isDark ? DarkTheme : DefaultTheme;
@@ -82,7 +83,7 @@ export function RootNavigator(): ReactElement {
   }, [isDark, background]);
 
   return (
-    <NavigationContainer ref={navigationRef} theme={theme} documentTitle={{enabled: false}}>
+    <NavigationContainer theme={theme}>
       <Stack.Navigator screenOptions={{headerShown: false, orientation: 'portrait_up'}}>
         {SCREENS_BY_PHASE[phase]}
         <Stack.Screen name="TransferIn" component={TransferInScreen} navigationKey={phase} />

@@ -7,6 +7,8 @@ import Users from 'lucide-react-native/icons/users';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useStore} from 'zustand';
+import {useServices} from '../services/ServicesContext';
 import {AppText} from '../shared/components/AppText';
 import {Touchable} from '../shared/components/Touchable';
 import {RADIUS, SPACING} from '../shared/theme/metrics';
@@ -28,7 +30,7 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps): ReactEle
   const {t} = useTranslation();
   const palette = usePalette();
   const styles = useStyles(createStyles);
-  const unreadCount = 0;
+  const unreadCount = useStore(useServices().family.feed.unread, unread => unread.count);
   return (
     <View role="tablist" style={[styles.bar, {paddingBottom: insets.bottom}]}>
       {TABS.map(({name, icon: Icon, labelKey}) => {

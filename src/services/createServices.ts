@@ -1,5 +1,6 @@
 import type {AppDependencies} from '../ports/AppDependencies';
 import {createAccountServices, type AccountServices} from './account/createAccountServices';
+import {createClipServices, type ClipServices} from './clips/createClipServices';
 import {combineSubscriptions} from './combineSubscriptions';
 import {
   createCoreServices,
@@ -7,11 +8,19 @@ import {
   type Startable,
   type Translator,
 } from './CoreServices';
+import {createFamilyServices, type FamilyServices} from './family/createFamilyServices';
 import {OkinawaGazetteer} from './places/OkinawaGazetteer';
 import {createRecordingServices, type RecordingServices} from './recorder/createRecordingServices';
 import {migrateStorage} from './storage/formatVersion';
 
-export interface Services extends CoreServices, AccountServices, RecordingServices, Startable {
+export interface Services
+  extends
+    CoreServices,
+    AccountServices,
+    RecordingServices,
+    ClipServices,
+    FamilyServices,
+    Startable {
   gazetteer: OkinawaGazetteer;
 }
 
@@ -24,10 +33,14 @@ export function createServices(
   const core = createCoreServices(dependencies, translator);
   const accountServices = createAccountServices(core, {resetLocalData});
   const {location, recorder} = createRecordingServices(core, {isSharedByDefault: () => false});
+  const clipServices = createClipServices(core, recorder);
+  const familyServices = createFamilyServices(core, accountServices, recorder);
 
   return {
     ...core,
     ...accountServices,
+    ...clipServices,
+    ...familyServices,
     location,
     recorder,
     gazetteer: new OkinawaGazetteer(),
@@ -35,6 +48,8 @@ export function createServices(
       combineSubscriptions(
         core.start(),
         accountServices.start(),
+        clipServices.start(),
+        familyServices.start(),
         // Last, because it reports an interrupted drive to the observers that the others add.
         recorder.start(),
       ),

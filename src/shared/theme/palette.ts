@@ -58,4 +58,6 @@ export const BRAND = {
   heroGradient: ['#1557B0', '#1A6FE0', '#0B7C9E'],
   heroOverlay: 'rgba(8, 40, 96, 0.35)',
   waveGradient: ['#1A73E8', '#12B5CB', '#34A853', '#FBBC04'],
+  medalGradient: ['#FFE08A', '#F9AB00'],
+  onMedal: '#5C3800',
 } as const;

@@ -79,6 +79,13 @@ export const en = {
     up: 'This week {{averageScore}}, up {{change}}',
     down: 'This week {{averageScore}}, down {{change}}',
   },
+  eventCount_one: '{{count}} event',
+  eventCount_other: '{{count}} events',
+  startDrive: 'Start Drive',
+  noDrives: {
+    title: 'No drives yet',
+    message: 'Drive at least 1 km and 3 minutes to get your first score.',
+  },
   grade: 'Grade {{grade}}',
   safety: {
     title: 'Before you drive',
@@ -164,6 +171,12 @@ export const ja: Translation<typeof en> = {
     steady: '今週 {{averageScore}}点',
     up: '今週 {{averageScore}}点（先週より +{{change}}）',
     down: '今週 {{averageScore}}点（先週より −{{change}}）',
+  },
+  eventCount_other: '注意 {{count}}回',
+  startDrive: '運転をはじめる',
+  noDrives: {
+    title: 'まだ運転の記録がありません',
+    message: '1km以上、3分以上走ると、最初の点数がつきます。',
   },
   grade: '判定 {{grade}}',
   safety: {

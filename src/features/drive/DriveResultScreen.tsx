@@ -1,0 +1,71 @@
+import {useNavigation} from '@react-navigation/native';
+import Route from 'lucide-react-native/icons/route';
+import {useCallback, type ReactElement, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {calculatePointsLost} from '../../domain/drive/scoring';
+import type {DriveRepository} from '../../services/drives/DriveRepository';
+import {useServices} from '../../services/ServicesContext';
+import {useListQuery} from '../../services/storage/useListQuery';
+import {Entrance} from '../../shared/animations/Entrance';
+import {Button} from '../../shared/components/Button';
+import {Card} from '../../shared/components/Card';
+import {EventBreakdown} from '../../shared/components/EventBreakdown';
+import {Screen} from '../../shared/components/Screen';
+import {StateView} from '../../shared/components/StateView';
+import {DeleteDriveButton} from './DeleteDriveButton';
+import {DriveNotices} from './DriveNotices';
+import {EmergencyChip} from './EmergencyChip';
+import {RouteSketch} from './RouteSketch';
+import {ScoreCard} from './ScoreCard';
+
+interface DriveResultScreenProps {
+  driveId: string;
+  /** True straight after the drive. */
+  isNew: boolean;
+  /** The cards of other features, shown below the breakdown. */
+  children: ReactNode;
+}
+
+export function DriveResultScreen({
+  driveId,
+  isNew,
+  children,
+}: DriveResultScreenProps): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const findDrive = useCallback((drives: DriveRepository) => drives.get(driveId), [driveId]);
+  const drive = useListQuery(useServices().drives, findDrive);
+  return (
+    <Screen
+      title={t('drive.result.title')}
+      onBack={navigation.goBack}
+      accessory={<EmergencyChip />}
+      footer={isNew && <Button label={t('common.done')} onPress={navigation.goBack} />}>
+      {drive === null ? (
+        <StateView icon={Route} tone="neutral" title={t('drive.result.deleted')} />
+      ) : (
+        <>
+          <Entrance index={0}>
+            <ScoreCard drive={drive} />
+          </Entrance>
+          <DriveNotices drive={drive} />
+          <RouteSketch driveId={driveId} />
+          <Entrance index={2}>
+            <Card>
+              <EventBreakdown
+                counts={drive.eventCounts}
+                pointsLost={
+                  drive.score === null
+                    ? undefined
+                    : calculatePointsLost(drive.eventCounts, drive.score)
+                }
+              />
+            </Card>
+          </Entrance>
+          {children}
+          <DeleteDriveButton drive={drive} />
+        </>
+      )}
+    </Screen>
+  );
+}

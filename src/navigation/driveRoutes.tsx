@@ -1,0 +1,47 @@
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {ReactElement} from 'react';
+import {DashcamPanel} from '../features/clips/DashcamPanel';
+import {DriveClips} from '../features/clips/DriveClips';
+import {SaveClipButton} from '../features/clips/SaveClipButton';
+import {DriveDiscardedScreen} from '../features/drive/DriveDiscardedScreen';
+import {DriveResultScreen} from '../features/drive/DriveResultScreen';
+import {DriveScreen} from '../features/drive/DriveScreen';
+import {ShareCard} from '../features/sharing/ShareCard';
+import {NewTrophies} from '../features/trophies/NewTrophies';
+import type {StackRoutes} from './routes';
+
+// A feature imports no other feature, so screens that show several are composed here.
+
+export function DriveRoute(): ReactElement {
+  return (
+    <DriveScreen
+      cameraPanel={<DashcamPanel />}
+      saveClipButton={<SaveClipButton />}
+      alertBanner={null}
+    />
+  );
+}
+
+export function DriveResultRoute({
+  route,
+}: NativeStackScreenProps<StackRoutes, 'DriveResult'>): ReactElement {
+  const {driveId, isNew = false} = route.params;
+  return (
+    <DriveResultScreen driveId={driveId} isNew={isNew}>
+      <NewTrophies driveId={driveId} />
+      <ShareCard resultType="drive" resultId={driveId} />
+      <DriveClips driveId={driveId} />
+    </DriveResultScreen>
+  );
+}
+
+export function DriveDiscardedRoute({
+  route,
+}: NativeStackScreenProps<StackRoutes, 'DriveDiscarded'>): ReactElement {
+  const {driveId, distanceKm, durationMs} = route.params;
+  return (
+    <DriveDiscardedScreen distanceKm={distanceKm} durationMs={durationMs}>
+      <DriveClips driveId={driveId} />
+    </DriveDiscardedScreen>
+  );
+}

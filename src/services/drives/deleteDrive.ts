@@ -1,0 +1,14 @@
+import type {Services} from '../createServices';
+
+/**
+ * Deletes a drive with everything that belongs to it. Throws when the withdrawal cannot be stored.
+ * The drive goes last, so that an interrupted deletion is visible and can be repeated.
+ */
+export function deleteDrive(
+  {sharing, dashcam, drives}: Pick<Services, 'sharing' | 'dashcam' | 'drives'>,
+  driveId: string,
+): void {
+  sharing.withdraw({resultType: 'drive', resultId: driveId});
+  dashcam.removeDriveClips(driveId);
+  drives.remove(driveId);
+}
