@@ -2,6 +2,7 @@ import {transformAsync} from '@babel/core';
 import react from '@vitejs/plugin-react';
 import path from 'node:path';
 import {defineConfig, type Plugin} from 'vite';
+import {serveReferenceData} from './scripts/browser/serveReferenceData';
 
 const PREVIEW_ROOT = path.join(import.meta.dirname, 'dev', 'preview');
 
@@ -35,7 +36,7 @@ function transformWorklets(): Plugin {
 export default defineConfig({
   root: PREVIEW_ROOT,
   cacheDir: path.join(import.meta.dirname, 'node_modules', '.vite'),
-  plugins: [transformWorklets(), react()],
+  plugins: [transformWorklets(), react(), serveReferenceData()],
   define: GLOBALS,
   resolve: {
     alias: {'react-native': 'react-native-web'},

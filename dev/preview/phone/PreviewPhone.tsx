@@ -1,3 +1,4 @@
+import {flushSync} from 'react-dom';
 import {createRoot, type Root} from 'react-dom/client';
 import {App} from '../../../App';
 import type {Language} from '../../../src/domain/language';
@@ -7,8 +8,11 @@ import {seedLocalSession} from '../../accounts/seedLocalSession';
 import {signUp} from '../../accounts/signUp';
 import {AppProcess} from '../../AppProcess';
 import {createFakeDevice} from '../../fakes/createFakeDevice';
+import {recordSampleHistory} from '../../seed/recordSampleHistory';
+import {TEST_LOGIN_NAMES} from '../../seed/testLogins';
 import {advanceClock} from '../../simulation/advanceClock';
 import {DriveSimulator} from '../../simulation/DriveSimulator';
+import {DrivePlayer} from './DrivePlayer';
 import {emulateOutage} from './emulateOutage';
 
 const TICK_INTERVAL_MS = 16;
@@ -19,6 +23,7 @@ const MAX_TICK_MS = 250;
 export class PreviewPhone {
   readonly device = createFakeDevice();
   readonly simulator = new DriveSimulator(this.device);
+  readonly player = new DrivePlayer(this.device, this.simulator, () => this.services);
   /** Simulated time per real time. 0 leaves the clock to `simulator.runFor` and its kin. */
   timeScale = 1;
 
@@ -39,6 +44,7 @@ export class PreviewPhone {
   restart(): void {
     this.appProcess.kill();
     this.appProcess = new AppProcess(this.device);
+    this.appProcess.start();
     this.root.render(<App key={crypto.randomUUID()} dependencies={this.appProcess.dependencies} />);
   }
 
@@ -68,6 +74,28 @@ export class PreviewPhone {
     await signUp(this.services, displayName);
   }
 
+  /** Signs up as a test login with every permission. The driver gets a history. */
+  async signInAsTestLogin(role: keyof typeof TEST_LOGIN_NAMES): Promise<void> {
+    this.device.permissionGateway.grantAll();
+    await this.signUp(TEST_LOGIN_NAMES[role][this.device.device.language]);
+    if (role === 'driver') {
+      await this.addSampleHistory();
+    }
+  }
+
+  /** Records the history while no screen is mounted, and then restarts the app. */
+  async addSampleHistory(): Promise<void> {
+    const {timeScale} = this;
+    const {isOnline} = this.device.network;
+    flushSync(() => this.root.render(null));
+    this.timeScale = 0;
+    this.setOnline(false);
+    await recordSampleHistory(this.services, this.device.clock, this.simulator);
+    this.timeScale = timeScale;
+    this.setOnline(isOnline);
+    this.restart();
+  }
+
   private async runClock(): Promise<void> {
     let previousTickMs = performance.now();
     for (;;) {
@@ -75,7 +103,9 @@ export class PreviewPhone {
       const tickMs = performance.now();
       const elapsedMs = Math.min(tickMs - previousTickMs, MAX_TICK_MS);
       previousTickMs = tickMs;
-      await advanceClock(this.device.clock, Math.round(elapsedMs * this.timeScale));
+      const timeScale = this.player.isPlaying ? this.player.playbackRate : this.timeScale;
+      await advanceClock(this.device.clock, Math.round(elapsedMs * timeScale));
+      this.player.update();
     }
   }
 }
