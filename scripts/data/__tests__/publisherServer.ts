@@ -1,7 +1,7 @@
 import {createServer} from 'node:http';
 import {text} from 'node:stream/consumers';
 
-/** "都道府県コード,地点　緯度（北緯）,地点　経度（東経）" in CP932. */
+/** The official column names of prefecture code, latitude and longitude, in CP932. */
 const POLICE_HEADER = Buffer.from(
   '937393b9957b8ca78352815b83682c926e935f814088dc93788169966b88dc816a2c926e935f81408c6f93788169938c8c6f816a',
   'hex',

@@ -8,7 +8,7 @@ const QUERY_PREFIX = '[out:json][timeout:300];area["ISO3166-2"="JP-47"]->.okinaw
 
 export const pointSchema = z.object({lat: latitudeSchema, lon: longitudeSchema});
 
-export function toLatLng({lat, lon}: z.output<typeof pointSchema>): LatLng {
+function toLatLng({lat, lon}: z.output<typeof pointSchema>): LatLng {
   return {lat, lng: lon};
 }
 

@@ -3,7 +3,7 @@ import {readFileSync} from 'node:fs';
 import type {z} from 'zod';
 import {decodeText, describeIssue, withFileName} from './inputErrors';
 
-export type CsvRecord = Record<string, string>;
+type CsvRecord = Record<string, string>;
 
 interface CsvOptions {
   encoding?: 'utf-8' | 'shift_jis';

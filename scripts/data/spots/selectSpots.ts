@@ -50,7 +50,7 @@ function listCandidates(accidents: readonly LatLng[], year: number): AccidentSpo
 function findSpotsOnRoad(index: SpotIndex, road: Road): Set<AccidentSpot> {
   return new Set(
     road.flatMap(line =>
-      line.slice(1).flatMap((end, start) => index.findOnSegment(line[start], end)),
+      line.slice(1).flatMap((end, startIndex) => index.findOnSegment(line[startIndex], end)),
     ),
   );
 }

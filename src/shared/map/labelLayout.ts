@@ -20,7 +20,7 @@ export const LABEL_METRICS: Record<LabelKind, {fontSize: number; textOffsetY: nu
 const LABEL_GAP = {x: 14, y: 12};
 const MARKER_SIZE = 26;
 /** The strip of the scale bar and the attribution. */
-const FOOTER_HEIGHT = 20;
+const FOOTER_HEIGHT = 24;
 const LATIN_CHARACTER_WIDTH_EM = 0.56;
 
 /** `x` and `y` are the centre. */
