@@ -1,5 +1,7 @@
 import {z} from 'zod';
+import {countEvents, EVENT_TYPES, type EventCounts} from '../drive/drive';
 import {aptitudeSummarySchema, driveSummarySchema} from '../family/sharedResults';
+import {sum} from '../math';
 import {DAY_MS} from '../units';
 
 /** The drives in the chart and the list of a watched driver. */
@@ -19,4 +21,12 @@ export type DriverResults = z.infer<typeof driverResultsSchema>;
 /** True when an old score could be mistaken for a current one. */
 export function isStale(lastSharedAt: number, now: number): boolean {
   return now - lastSharedAt >= STALE_AFTER_MS;
+}
+
+export function sumEventCounts(drives: readonly {eventCounts: EventCounts}[]): EventCounts {
+  const totals = countEvents([]);
+  for (const type of EVENT_TYPES) {
+    totals[type] = sum(drives.map(drive => drive.eventCounts[type]));
+  }
+  return totals;
 }

@@ -2,7 +2,6 @@ import type {Translation} from '../Translation';
 
 export const en = {
   toggle: 'Share with family',
-  watcherName: '{{name}}',
   nameSeparator: ', ',
   audience: {
     nobody: 'No one watches you yet. Invite your family in the Family tab.',
@@ -29,7 +28,6 @@ export const en = {
 
 export const ja: Translation<typeof en> = {
   toggle: '家族に共有する',
-  watcherName: '{{name}}さん',
   nameSeparator: '、',
   audience: {
     nobody: '見守るご家族はまだいません。「家族」の画面から招待できます。',
