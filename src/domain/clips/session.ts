@@ -14,7 +14,7 @@ import {
 import {MAX_POSTPONED_SEGMENT_MS, MAX_SEGMENT_MS} from './rotation';
 
 const BUFFER_MS = 20 * SECOND_MS;
-/** An event is reported at most this long after it began. */
+/** An event that is reported later than this after it began triggers no clip. */
 export const MAX_TRIGGER_DELAY_MS = 15 * SECOND_MS;
 /** Less video than this after the last clip's end is not worth another clip. */
 const MIN_LEFTOVER_MS = 2 * SECOND_MS;

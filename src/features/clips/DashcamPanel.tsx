@@ -65,7 +65,7 @@ export function DashcamPanel({style}: {style?: StyleProp<ViewStyle>}): ReactElem
   const {t} = useTranslation();
   const styles = useStyles(createStyles);
   const {CameraPreview} = useNativeViews();
-  const {status, isSavingClip, notice} = useStore(useServices().dashcam.state);
+  const {status, savingDriveId, notice} = useStore(useServices().dashcam.state);
   return (
     <View style={[styles.panel, style]}>
       <CameraPreview style={StyleSheet.absoluteFill} />
@@ -74,7 +74,7 @@ export function DashcamPanel({style}: {style?: StyleProp<ViewStyle>}): ReactElem
       ) : (
         <View style={styles.indicators}>
           <RecordingIndicator isRecording={status === 'recording'} />
-          {isSavingClip && notice === null && (
+          {savingDriveId !== null && notice === null && (
             <Chip icon={Download} label={t('clips.savingBadge')} />
           )}
         </View>

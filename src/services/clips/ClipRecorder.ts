@@ -48,8 +48,8 @@ export class ClipRecorder implements DriveObserver, Startable {
     return combineSubscriptions(
       this.ports.lifecycle.subscribe(() => this.updateSuspension()),
       this.journal.changes.subscribe(() => {
-        const requests = this.journal.getActive()?.requests ?? [];
-        this.feedback.state.setState({isSavingClip: !requests.every(isWritten)});
+        const sessions = this.journal.list().filter(({requests}) => !requests.every(isWritten));
+        this.feedback.state.setState({savingDriveId: sessions.at(-1)?.driveId ?? null});
       }),
       this.writer.results.subscribe(({driveId, isSaved}) => {
         if (driveId === this.drive?.id) {

@@ -12,7 +12,6 @@ import {MAX_CLIP_COUNT} from '../../domain/clips/retention';
 import {calculateRotationMs} from '../../domain/clips/rotation';
 import {hasVideoSince, MAX_TRIGGER_DELAY_MS} from '../../domain/clips/session';
 import type {LatLng} from '../../domain/geo/coordinates';
-import {clamp} from '../../domain/math';
 import type {Clock} from '../../ports/Clock';
 import type {ClipLibrary} from './ClipLibrary';
 import type {SessionJournal} from './SessionJournal';
@@ -36,14 +35,15 @@ export class DashcamDrive {
 
   /** `at` is epoch milliseconds. */
   addThresholdCrossing(at: number): void {
-    const crossingMs = this.toMonotonicMs(at);
-    if (!this.findCoolingRequest(crossingMs)) {
-      this.crossingMs = crossingMs;
-    }
+    this.crossingMs = this.toMonotonicMs(at);
   }
 
   addTrigger(cause: ClipCause, isCameraAvailable: boolean): TriggerResult {
     const triggerMs = this.toMonotonicMs(cause.triggeredAt);
+    // A manoeuvre in a tunnel can be confirmed minutes later, when its video is gone.
+    if (this.clock.monotonicNow() - triggerMs > MAX_TRIGGER_DELAY_MS) {
+      return 'notSaved';
+    }
     if (cause.trigger === 'impact') {
       const recentTimesMs = this.impactTimesMs.filter(
         timeMs => timeMs > triggerMs - PRE_TRIGGER_MS,
@@ -71,8 +71,12 @@ export class DashcamDrive {
 
   getRotationMs(segmentStartMs: number): number {
     const {crossingMs, impactTimesMs} = this;
-    const requests = this.listRequests();
-    return calculateRotationMs(segmentStartMs, {requests, crossingMs, impactTimesMs});
+    const canTrigger = crossingMs !== null && !this.findCoolingRequest(crossingMs);
+    return calculateRotationMs(segmentStartMs, {
+      requests: this.listRequests(),
+      crossingMs: canTrigger ? crossingMs : null,
+      impactTimesMs,
+    });
   }
 
   private listRequests(): ClipRequest[] {
@@ -97,8 +101,7 @@ export class DashcamDrive {
     return new Set([...requestedIds, ...savedIds]).size;
   }
 
-  /** The clamp contains a change of the wall clock between the moment and its report. */
   private toMonotonicMs(at: number): number {
-    return this.clock.monotonicNow() - clamp(this.clock.now() - at, 0, MAX_TRIGGER_DELAY_MS);
+    return this.clock.monotonicNow() - Math.max(this.clock.now() - at, 0);
   }
 }

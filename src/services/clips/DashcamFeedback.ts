@@ -17,8 +17,8 @@ export function isOutage(status: RecordingStatus): status is Outage {
 
 export interface DashcamState {
   status: RecordingStatus;
-  /** A clip is requested and its video is still being recorded. */
-  isSavingClip: boolean;
+  /** The latest drive with a clip that is requested and not written yet. */
+  savingDriveId: string | null;
   /** The last spoken notice about a clip, shown for a few seconds. */
   notice: ClipNotice | null;
 }
@@ -27,7 +27,7 @@ export interface DashcamState {
 export class DashcamFeedback {
   readonly state = createStore<DashcamState>(() => ({
     status: 'off',
-    isSavingClip: false,
+    savingDriveId: null,
     notice: null,
   }));
 

@@ -25,11 +25,17 @@ export function createClipServices(
     start() {
       clips.removeExpired();
       return combineSubscriptions(
-        writer.start(),
         dashcam.start(),
+        writer.start(),
         recorder.addObserver(dashcam),
         core.settings.subscribe(() => clips.removeExpired()),
-        core.lifecycle.subscribe(isInForeground => isInForeground && clips.removeExpired()),
+        core.lifecycle.subscribe(isInForeground => {
+          if (isInForeground) {
+            clips.removeExpired();
+            // The user may have freed the space that a clip is waiting for.
+            writer.processSessions();
+          }
+        }),
       );
     },
   };

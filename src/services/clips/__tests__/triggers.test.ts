@@ -49,6 +49,24 @@ describe('an event', () => {
     expect(harness.clips.list()).toMatchObject([{durationMs: 30_000, triggerOffsetMs: 15_000}]);
   });
 
+  it('saves no clip when it is confirmed after its video is gone', async () => {
+    const harness = await driveUntil(200);
+    const at = harness.device.clock.now() - 120_000;
+    harness.dashcam.onEvent({id: 'event', type: 'hardBrake', at, position: null});
+    await harness.runFor(20);
+    expect(harness.clips.list()).toEqual([]);
+  });
+
+  it('is saved on time although the threshold is crossed again before its confirmation', async () => {
+    const harness = await driveUntil(50);
+    const at = harness.device.clock.now();
+    await harness.runFor(4);
+    harness.dashcam.onThresholdCrossing(harness.device.clock.now());
+    harness.dashcam.onEvent({id: 'event', type: 'sharpTurn', at, position: null});
+    await harness.runUntil(66);
+    expect(harness.clips.list()).toHaveLength(1);
+  });
+
   it.each(['speeding', 'phoneUse'])('of type %s saves no clip', async type => {
     const harness = await driveUntil(50);
     harness.dashcam.onEvent({id: 'event', type, at: harness.device.clock.now(), position: null});

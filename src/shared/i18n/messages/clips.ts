@@ -47,6 +47,7 @@ export const en = {
     impact: 'Impact',
     interrupted: 'Interrupted drive',
   },
+  driveClips: 'Clips',
   protected: 'Protected',
   seconds: '{{seconds}} s',
   list: {
@@ -122,10 +123,10 @@ export const ja: Translation<typeof en> = {
   limit: {
     nearTitle: '録画がもうすぐいっぱいです',
     nearBody:
-      '{{maxCount}}件のうち{{protectedCount}}件は保護された録画で、自動では消えません。新しい録画のために、不要なものを削除してください。',
+      '{{maxCount}}本のうち{{protectedCount}}本は保護された録画で、自動では消えません。新しい録画のために、不要なものを削除してください。',
     fullTitle: 'これ以上、録画を保存できません',
     fullBody:
-      '{{maxCount}}件すべてが保護された録画です。不要なものを削除するまで、事故の映像も保存できません。',
+      '{{maxCount}}本すべてが保護された録画です。不要なものを削除するまで、事故の映像も保存できません。',
     startAnyway: 'このまま始める',
     review: '録画を整理する',
   },
@@ -135,12 +136,13 @@ export const ja: Translation<typeof en> = {
     impact: '強い衝撃',
     interrupted: '中断された運転',
   },
+  driveClips: 'この運転の録画',
   protected: '保護中',
   seconds: '{{seconds}}秒',
   list: {
     storage: '使用中の容量',
-    count: '{{maxCount}}件中{{clipCount}}件',
-    protectedCount: '保護中 {{protectedCount}}件',
+    count: '{{maxCount}}本中{{clipCount}}本',
+    protectedCount: '保護中 {{protectedCount}}本',
     nearlyFull: '保護中の録画で空きが少なくなっています。不要なものを削除してください。',
     policy: 'いっぱいになると、古い自動録画から消えます。保護中の録画は消えません。',
     retention: '自動録画は{{days}}日たつと消えます。保護中の録画は消えません。',
