@@ -19,6 +19,16 @@ const defaultConfig = getDefaultConfig(__dirname);
 module.exports = mergeConfig(defaultConfig, {
   // Cached transforms hold inlined settings, so the settings are part of the cache key.
   cacheVersion: JSON.stringify(appConfig),
+  resolver: {
+    // Some Firebase packages import @firebase/component and others require it, which would put
+    // both of its builds into the bundle.
+    resolveRequest: (context, moduleName, platform) =>
+      context.resolveRequest(
+        moduleName === '@firebase/component' ? {...context, isESMImport: false} : context,
+        moduleName,
+        platform,
+      ),
+  },
   transformer: {
     // Metro calls this before it builds each bundle.
     async getTransformOptions(entryFiles, options, getDependencies) {

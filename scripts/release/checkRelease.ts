@@ -6,7 +6,7 @@ import {runCommand} from '../support/runCommand';
 import {checkCodegen} from './checkCodegen';
 import {findBundleProblems} from './findBundleProblems';
 import {PLATFORMS, type Platform} from './reactNativeCli';
-import {buildReleaseBundle, compileBytecode} from './releaseBundle';
+import {buildReleaseBundle} from './releaseBundle';
 
 const BYTES_PER_MB = 1_000_000;
 const MAX_BYTECODE_MB = 11;
@@ -36,17 +36,17 @@ async function checkMissingSettings(outputDirectory: string): Promise<void> {
 async function checkBundle(platform: Platform, outputDirectory: string): Promise<void> {
   const bundlePath = path.join(outputDirectory, `${platform}.bundle`);
   const bundle = await buildReleaseBundle(platform, bundlePath, PLACEHOLDER_SETTINGS);
-  const problems = findBundleProblems(bundle, PLACEHOLDER_SETTINGS);
-  if (problems.length > 0) {
-    throw new Error(`The ${platform} bundle is unfit for release:\n- ${problems.join('\n- ')}`);
-  }
-  console.log(`${platform}: ${bundle.sourcePaths.length} files, no development code or emulator`);
-
-  const bytecodeMb = (await compileBytecode(bundlePath)) / BYTES_PER_MB;
+  const bytecodeMb = bundle.bytecode.length / BYTES_PER_MB;
   console.log(`${platform}: ${bytecodeMb.toFixed(2)} MB of Hermes bytecode`);
   if (bytecodeMb > MAX_BYTECODE_MB) {
     throw new Error(`The ${platform} bytecode exceeds the limit of ${MAX_BYTECODE_MB} MB`);
   }
+
+  const problems = findBundleProblems(bundle, PLACEHOLDER_SETTINGS);
+  if (problems.length > 0) {
+    throw new Error(`The ${platform} bundle is unfit for release:\n- ${problems.join('\n- ')}`);
+  }
+  console.log(`${platform}: no development code or emulator address`);
 }
 
 runCommand(async () => {

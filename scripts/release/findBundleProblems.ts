@@ -26,7 +26,7 @@ function findDuplicateBuilds(sourcePaths: string[]): string[] {
 
 /** Lists what makes `bundle` unfit for release. It was built with `settings`. */
 export function findBundleProblems(
-  {code, sourcePaths}: ReleaseBundle,
+  {bytecode, sourcePaths}: ReleaseBundle,
   settings: Record<string, string>,
 ): string[] {
   return [
@@ -34,9 +34,11 @@ export function findBundleProblems(
     ...sourcePaths
       .filter(sourcePath => DEVELOPMENT_PATH_PATTERN.test(sourcePath))
       .map(sourcePath => `development file ${sourcePath}`),
-    ...EMULATOR_STRINGS.filter(text => code.includes(text)).map(text => `emulator setting ${text}`),
+    ...EMULATOR_STRINGS.filter(text => bytecode.includes(text)).map(
+      text => `emulator setting ${text}`,
+    ),
     ...Object.entries(settings)
-      .filter(([, value]) => !code.includes(value))
+      .filter(([, value]) => !bytecode.includes(value))
       .map(([name]) => `${name} was not inlined`),
     ...findDuplicateBuilds(sourcePaths),
   ];

@@ -1,14 +1,32 @@
 import {execFile} from 'node:child_process';
-import {readFile, stat} from 'node:fs/promises';
+import {readFile} from 'node:fs/promises';
 import path from 'node:path';
 import {promisify} from 'node:util';
 import {PROJECT_ROOT} from '../support/paths';
 import {runReactNativeCli, type Platform} from './reactNativeCli';
 
 export interface ReleaseBundle {
-  code: string;
+  /** What the app ships. ASCII string literals appear in it verbatim; comments do not. */
+  bytecode: Buffer;
   /** The source map's files, relative to the project root. */
   sourcePaths: string[];
+}
+
+/** Compiles the bundle as a release build does. */
+async function compileBytecode(bundlePath: string): Promise<Buffer> {
+  const hostDirectory = process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin';
+  const compilerPath = `node_modules/hermes-compiler/hermesc/${hostDirectory}/hermesc`;
+  const bytecodePath = `${bundlePath}.hbc`;
+  await promisify(execFile)(compilerPath, [
+    '-O',
+    '-w',
+    '-emit-binary',
+    // Moves the debug information out of the bytecode.
+    '-output-source-map',
+    `-out=${bytecodePath}`,
+    bundlePath,
+  ]);
+  return readFile(bytecodePath);
 }
 
 /** Bundles index.js with the options that Gradle and Xcode use for Hermes. */
@@ -32,24 +50,7 @@ export async function buildReleaseBundle(
   );
   const {sources}: {sources: string[]} = JSON.parse(await readFile(sourceMapPath, 'utf8'));
   return {
-    code: await readFile(bundlePath, 'utf8'),
+    bytecode: await compileBytecode(bundlePath),
     sourcePaths: sources.map(source => path.relative(PROJECT_ROOT, source)),
   };
-}
-
-/** Compiles the bundle as a release build does, and returns the size of the bytecode in bytes. */
-export async function compileBytecode(bundlePath: string): Promise<number> {
-  const hostDirectory = process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin';
-  const compilerPath = `node_modules/hermes-compiler/hermesc/${hostDirectory}/hermesc`;
-  const bytecodePath = `${bundlePath}.hbc`;
-  await promisify(execFile)(compilerPath, [
-    '-O',
-    '-w',
-    '-emit-binary',
-    // Moves the debug information out of the bytecode.
-    '-output-source-map',
-    `-out=${bytecodePath}`,
-    bundlePath,
-  ]);
-  return (await stat(bytecodePath)).size;
 }

@@ -1,7 +1,7 @@
 import {findBundleProblems} from '../findBundleProblems';
 
 const SETTINGS = {FIREBASE_PROJECT_ID: 'placeholder-project'};
-const CLEAN_CODE = 'var projectId = "placeholder-project";';
+const CLEAN_STRINGS = 'projectId placeholder-project';
 const CLEAN_PATHS = [
   'index.js',
   'node_modules/@firebase/app/dist/index.cjs.js',
@@ -10,8 +10,9 @@ const CLEAN_PATHS = [
   'node_modules/react-native/scripts/helper.js',
 ];
 
-function findProblems({code = CLEAN_CODE, extraPaths = []}) {
-  return findBundleProblems({code, sourcePaths: [...CLEAN_PATHS, ...extraPaths]}, SETTINGS);
+function findProblems({strings = CLEAN_STRINGS, extraPaths = []}) {
+  const sourcePaths = [...CLEAN_PATHS, ...extraPaths];
+  return findBundleProblems({bytecode: Buffer.from(strings), sourcePaths}, SETTINGS);
 }
 
 it('accepts a clean bundle', () => {
@@ -28,11 +29,13 @@ it.each([
 });
 
 it.each(['127.0.0.1', 'demo-yonna-drive'])('reports the emulator setting %s', text => {
-  expect(findProblems({code: `${CLEAN_CODE} "${text}"`})).toEqual([`emulator setting ${text}`]);
+  expect(findProblems({strings: `${CLEAN_STRINGS} "${text}"`})).toEqual([
+    `emulator setting ${text}`,
+  ]);
 });
 
-it('reports a setting that is missing from the code', () => {
-  expect(findProblems({code: 'process.env.FIREBASE_PROJECT_ID'})).toEqual([
+it('reports a setting that is missing from the bytecode', () => {
+  expect(findProblems({strings: 'process.env.FIREBASE_PROJECT_ID'})).toEqual([
     'FIREBASE_PROJECT_ID was not inlined',
   ]);
 });
@@ -47,7 +50,10 @@ it.each([
 });
 
 it('reports a source map whose paths it cannot interpret', () => {
-  expect(findBundleProblems({code: CLEAN_CODE, sourcePaths: ['../index.js']}, SETTINGS)).toEqual([
-    'the source map does not list index.js',
-  ]);
+  expect(
+    findBundleProblems(
+      {bytecode: Buffer.from(CLEAN_STRINGS), sourcePaths: ['../index.js']},
+      SETTINGS,
+    ),
+  ).toEqual(['the source map does not list index.js']);
 });
