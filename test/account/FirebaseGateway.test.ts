@@ -1,13 +1,15 @@
 import {waitFor} from '@testing-library/react-native';
 import {getApps} from 'firebase/app';
-import {doc, getDocFromServer} from 'firebase/firestore';
+import {doc, getDocFromServer, onSnapshot} from 'firebase/firestore';
+import {seedLocalSession} from '../../dev/accounts/seedLocalSession';
 import {signUp} from '../../dev/accounts/signUp';
 import {createFakeDevice} from '../../dev/fakes/createFakeDevice';
+import {getProfilePath} from '../../src/domain/api/paths';
 import {createAccountServices} from '../../src/services/account/createAccountServices';
 import {combineSubscriptions} from '../../src/services/combineSubscriptions';
 import {createProxiedDevice} from '../support/account/createProxiedDevice';
 import {createTestCore} from '../support/createTestCore';
-import {seedLocalSession} from '../../dev/accounts/seedLocalSession';
+import {adminFirestore} from '../support/server/admin';
 
 const stopFunctions: (() => void)[] = [];
 
@@ -75,4 +77,23 @@ test('runs the callback of runWhileReady only in the ready phase', async () => {
   services.account.requestDeletion();
 
   expect(events).toEqual([`start ${uid}`, 'stop']);
+});
+
+test('keeps a listener working when netinfo repeats the online state', async () => {
+  const device = createFakeDevice();
+  const services = startServices(device);
+  await signUp(services, 'Kazuko');
+  const {uid, firestore} = await services.firebase.getSession();
+  const displayNames: string[] = [];
+  onSnapshot(
+    doc(firestore, getProfilePath(uid)),
+    snapshot => displayNames.push(snapshot.get('displayName')),
+    () => {},
+  );
+  await waitFor(() => expect(displayNames).toContain('Kazuko'));
+
+  device.network.setOnline(true);
+  await adminFirestore.doc(getProfilePath(uid)).update({displayName: 'Yumi'});
+
+  await waitFor(() => expect(displayNames).toContain('Yumi'));
 });

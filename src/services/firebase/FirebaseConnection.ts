@@ -23,7 +23,12 @@ export class FirebaseConnection implements Startable {
   start(): Unsubscribe {
     this.isStopped = false;
     return combineSubscriptions(
-      this.core.connectivity.subscribe(({isOnline}) => this.setFirestoreOnline(isOnline)),
+      this.core.connectivity.subscribe(({isOnline}, previous) => {
+        // netinfo repeats `true` on a change of network. Enabling twice breaks open listeners.
+        if (isOnline !== previous.isOnline) {
+          this.setFirestoreOnline(isOnline);
+        }
+      }),
       () => {
         this.isStopped = true;
         this.disconnect();
