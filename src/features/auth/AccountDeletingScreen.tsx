@@ -3,9 +3,9 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 import {useServices} from '../../services/ServicesContext';
+import {EmergencyChip} from '../../shared/components/EmergencyChip';
 import {Screen} from '../../shared/components/Screen';
 import {StateView} from '../../shared/components/StateView';
-import {EmergencyChip} from './EmergencyChip';
 
 /** Only reports progress; the account services retry the deletion until it completes. */
 export function AccountDeletingScreen(): ReactElement {

@@ -9,13 +9,13 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
 import {useServices} from '../../services/ServicesContext';
+import {EmergencyChip} from '../../shared/components/EmergencyChip';
 import {ListCard} from '../../shared/components/ListRow';
 import {Screen} from '../../shared/components/Screen';
 import {StateView} from '../../shared/components/StateView';
 import {useDialog} from '../../shared/dialog/useDialog';
 import {useToast} from '../../shared/dialog/useToast';
 import {SPACING} from '../../shared/theme/metrics';
-import {EmergencyChip} from './EmergencyChip';
 
 export function AccountMovedScreen(): ReactElement {
   const {t} = useTranslation();

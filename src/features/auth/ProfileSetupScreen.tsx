@@ -4,9 +4,9 @@ import {useTranslation} from 'react-i18next';
 import {useServices} from '../../services/ServicesContext';
 import {AppText} from '../../shared/components/AppText';
 import {Button} from '../../shared/components/Button';
+import {EmergencyChip} from '../../shared/components/EmergencyChip';
 import {Screen} from '../../shared/components/Screen';
 import {useToast} from '../../shared/dialog/useToast';
-import {EmergencyChip} from './EmergencyChip';
 import {ProfileFields} from './ProfileFields';
 import {useProfileForm} from './useProfileForm';
 

@@ -11,13 +11,13 @@ import {AppText} from '../../shared/components/AppText';
 import {Banner} from '../../shared/components/Banner';
 import {Button} from '../../shared/components/Button';
 import {Chip} from '../../shared/components/Chip';
+import {EmergencyChip} from '../../shared/components/EmergencyChip';
 import {Logo} from '../../shared/components/Logo';
 import {SafetyNotice} from '../../shared/components/SafetyNotice';
 import {Screen} from '../../shared/components/Screen';
 import {SPACING} from '../../shared/theme/metrics';
 import {useCompactLayout} from '../../shared/theme/useCompactLayout';
 import {BrandWave} from './BrandWave';
-import {EmergencyChip} from './EmergencyChip';
 
 function SignInActions(): ReactElement {
   const {t} = useTranslation();

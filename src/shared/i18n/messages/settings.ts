@@ -33,7 +33,7 @@ export const en = {
     days: '{{days}} days',
     unlimited: 'No limit',
     storage: 'Storage used',
-    storageValue: '{{megabytes}} MB · {{clipCount}} of {{maxClipCount}} clips',
+    storageValue: '{{size}} · {{clipCount}} of {{maxClipCount}} clips',
     expireTitle_one: 'Delete {{count}} older clip?',
     expireTitle_other: 'Delete {{count}} older clips?',
     expireMessage: 'Auto clips older than {{days}} days will be deleted now, for good.',
@@ -177,7 +177,7 @@ export const ja: Translation<typeof en> = {
     days: '{{days}}日間',
     unlimited: '無期限',
     storage: '使用中の容量',
-    storageValue: '{{megabytes}} MB · {{clipCount}}本（最大{{maxClipCount}}本）',
+    storageValue: '{{size}} · {{clipCount}}本（最大{{maxClipCount}}本）',
     expireTitle_other: '古い動画{{count}}本を削除しますか？',
     expireMessage:
       '自動で保存してから{{days}}日を過ぎた動画を、今すぐ削除します。元には戻せません。',

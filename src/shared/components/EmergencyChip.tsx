@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import Siren from 'lucide-react-native/icons/siren';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Chip} from '../../shared/components/Chip';
+import {Chip} from './Chip';
 
 /** Emergency help needs no account. */
 export function EmergencyChip(): ReactElement {
