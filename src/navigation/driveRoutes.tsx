@@ -1,5 +1,7 @@
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
+import {PassedSpots} from '../features/alerts/PassedSpots';
+import {SpotAlertBanner} from '../features/alerts/SpotAlertBanner';
 import {DashcamPanel} from '../features/clips/DashcamPanel';
 import {DriveClips} from '../features/clips/DriveClips';
 import {SaveClipButton} from '../features/clips/SaveClipButton';
@@ -17,7 +19,7 @@ export function DriveRoute(): ReactElement {
     <DriveScreen
       cameraPanel={<DashcamPanel />}
       saveClipButton={<SaveClipButton />}
-      alertBanner={null}
+      alertBanner={<SpotAlertBanner />}
     />
   );
 }
@@ -31,6 +33,7 @@ export function DriveResultRoute({
       <NewTrophies driveId={driveId} />
       <ShareCard resultType="drive" resultId={driveId} />
       <DriveClips driveId={driveId} />
+      <PassedSpots driveId={driveId} />
     </DriveResultScreen>
   );
 }

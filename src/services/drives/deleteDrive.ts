@@ -5,10 +5,16 @@ import type {Services} from '../createServices';
  * The drive goes last, so that an interrupted deletion is visible and can be repeated.
  */
 export function deleteDrive(
-  {sharing, dashcam, drives}: Pick<Services, 'sharing' | 'dashcam' | 'drives'>,
+  {
+    sharing,
+    dashcam,
+    passedSpots,
+    drives,
+  }: Pick<Services, 'sharing' | 'dashcam' | 'passedSpots' | 'drives'>,
   driveId: string,
 ): void {
   sharing.withdraw({resultType: 'drive', resultId: driveId});
   dashcam.removeDriveClips(driveId);
+  passedSpots.remove(driveId);
   drives.remove(driveId);
 }
