@@ -56,7 +56,7 @@ export function createHeadlessRecorder(storage = new FakeStorage()): HeadlessRec
       t,
     }),
   };
-  const {recorder} = createRecordingServices(core, {isSharedByDefault: () => false});
+  const {recorder} = createRecordingServices(core);
   recorder.start();
   return {...device, recorder};
 }

@@ -6,13 +6,10 @@ import type {DriveObserver} from '../../src/services/recorder/DriveObserver';
 import {createTestCore} from './createTestCore';
 
 /** Launches the recorder on fakes. Call `kill`, and then this again with `device`, to restart. */
-export function launchRecorder(
-  device = createFakeDevice(),
-  {observer = {} as DriveObserver, isSharedByDefault = false} = {},
-) {
+export function launchRecorder(device = createFakeDevice(), {observer = {} as DriveObserver} = {}) {
   device.permissionGateway.grantAll();
   const {core} = createTestCore(device);
-  const {recorder} = createRecordingServices(core, {isSharedByDefault: () => isSharedByDefault});
+  const {recorder} = createRecordingServices(core);
   recorder.addObserver(observer);
   const kill = recorder.start();
 
@@ -36,7 +33,6 @@ interface DriveOptions extends SimulatorOptions {
   mode?: DriveMode;
   isNavigationHandOff?: boolean;
   observer?: DriveObserver;
-  isSharedByDefault?: boolean;
 }
 
 /** A recording in progress, in a simulated vehicle. */

@@ -44,7 +44,7 @@ export function joinRecordings(parts: readonly Recording[]): Recording {
 }
 
 /** Cuts off the tail, scores the drive and applies the short-drive rule. */
-export function createOutcome(recording: Recording, isShared: boolean): DriveOutcome {
+export function createOutcome(recording: Recording): DriveOutcome {
   const {summary} = recording;
   const {startedAt, endedAt, distanceKm, scoredDistanceKm, endPosition} = summary;
   const events = recording.events
@@ -63,7 +63,7 @@ export function createOutcome(recording: Recording, isShared: boolean): DriveOut
       score: isTooShort ? null : calculateScore(eventCounts, scoredDistanceKm),
       eventCounts,
       startPosition: route[0] ?? null,
-      shared: isShared && !isTooShort,
+      shared: false,
     },
     detail: {routePolyline: encodePolyline(route), events},
   };

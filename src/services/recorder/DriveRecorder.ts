@@ -17,10 +17,6 @@ export type RecorderCore = SessionCore &
   KeepAliveCore &
   Pick<CoreServices, 'drives' | 'permissions' | 'voice'>;
 
-export interface RecorderOptions {
-  isSharedByDefault(): boolean;
-}
-
 /** `storageFull`: the previous drive still cannot be saved, and its checkpoint must not be lost. */
 export type StartDriveResult = 'started' | 'locationDenied' | 'storageFull';
 
@@ -40,7 +36,6 @@ export class DriveRecorder implements Startable {
   constructor(
     private readonly core: RecorderCore,
     private readonly location: LocationService,
-    private readonly options: RecorderOptions,
   ) {
     this.keepAlive = new KeepAlive(core);
   }
@@ -147,7 +142,7 @@ export class DriveRecorder implements Startable {
     const detail = this.core.drives.getDetail(recording.summary.id);
     return drive !== null && detail !== null
       ? {status: 'done', drive, detail}
-      : createOutcome(recording, this.options.isSharedByDefault());
+      : createOutcome(recording);
   }
 
   /** The checkpoint goes last, so that process death at any step repeats the steps at launch. */

@@ -1,6 +1,6 @@
 import type {CoreServices} from '../CoreServices';
 import {LocationService} from '../location/LocationService';
-import {DriveRecorder, type RecorderCore, type RecorderOptions} from './DriveRecorder';
+import {DriveRecorder, type RecorderCore} from './DriveRecorder';
 
 export interface RecordingServices {
   location: LocationService;
@@ -9,8 +9,7 @@ export interface RecordingServices {
 
 export function createRecordingServices(
   core: RecorderCore & Pick<CoreServices, 'locationProvider'>,
-  options: RecorderOptions,
 ): RecordingServices {
   const location = new LocationService(core);
-  return {location, recorder: new DriveRecorder(core, location, options)};
+  return {location, recorder: new DriveRecorder(core, location)};
 }

@@ -114,12 +114,12 @@ describe('stopDrive', () => {
     expect(drives.count()).toBe(0);
   });
 
-  it('takes shared from the default', async () => {
-    const {simulator, stopDrive} = await startSimulatedDrive({isSharedByDefault: true});
+  it('saves the drive unshared', async () => {
+    const {simulator, stopDrive} = await startSimulatedDrive();
 
     await simulator.runDrive({distanceKm: 2.2});
 
-    expect(stopDrive().drive.shared).toBe(true);
+    expect(stopDrive().drive.shared).toBe(false);
   });
 
   it('releases the sensors, the screen and the background task', async () => {

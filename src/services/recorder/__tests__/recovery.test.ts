@@ -73,7 +73,7 @@ describe('after process death', () => {
     remove.mockRestore();
     const onDriveFinish = jest.fn();
 
-    const {drives} = launchRecorder(device, {observer: {onDriveFinish}, isSharedByDefault: true});
+    const {drives} = launchRecorder(device, {observer: {onDriveFinish}});
 
     expect(onDriveFinish).toHaveBeenCalledWith(outcome);
     expect(drives.listNewest()).toEqual([outcome.drive]);
