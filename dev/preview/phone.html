@@ -19,6 +19,10 @@
       * {
         scrollbar-width: none;
       }
+      /* A phone's views do not shrink unless told to. */
+      svg {
+        flex-shrink: 0;
+      }
       input:focus {
         outline: none;
       }

@@ -1,4 +1,6 @@
 import {act, fireEvent, render} from '@testing-library/react-native';
+import {Profiler} from 'react';
+import {View} from 'react-native';
 import {App} from '../../App';
 import {seedLocalSession} from '../../dev/accounts/seedLocalSession';
 import {AppProcess} from '../../dev/AppProcess';
@@ -15,17 +17,27 @@ afterEach(() => {
 export async function renderApp(device = createFakeDevice()) {
   const appProcess = new AppProcess(device);
   runningProcesses.add(appProcess);
-  const view = render(<App dependencies={appProcess.dependencies} />);
+  let commitCount = 0;
+  const tree = (
+    <Profiler id="app" onRender={() => commitCount++}>
+      <App dependencies={appProcess.dependencies} />
+    </Profiler>
+  );
+  const view = render(<View>{tree}</View>);
   await act(async () => {});
 
   return {
     ...view,
     device,
     getServices: () => appProcess.services,
+    getCommitCount: () => commitCount,
+    /** Removes or restores the React tree while the process lives on, as Android can. */
+    setTreeMounted: (isMounted: boolean) => view.rerender(<View>{isMounted && tree}</View>),
     /** Waits for an enabled control with this label and presses it. */
     async press(name: string | RegExp, role = 'button') {
       const control = await view.findByRole(role, {name, disabled: false});
-      await act(async () => fireEvent.press(control));
+      // The handler's promise is not awaited: it can be waiting for the answer to a sheet.
+      await act(async () => void fireEvent.press(control));
     },
     /** Kills the process and launches a new one on the same device. */
     restart() {

@@ -4,10 +4,10 @@ import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../shared/components/Button';
 import {Chip} from '../../shared/components/Chip';
+import {EmergencyChip} from '../../shared/components/EmergencyChip';
 import {Screen} from '../../shared/components/Screen';
 import {StateView} from '../../shared/components/StateView';
 import {formatDistance, formatStopwatch, joinFacts} from '../../shared/format/createFormatter';
-import {EmergencyChip} from './EmergencyChip';
 
 interface DriveDiscardedScreenProps {
   distanceKm: number;

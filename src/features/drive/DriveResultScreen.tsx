@@ -10,11 +10,11 @@ import {Entrance} from '../../shared/animations/Entrance';
 import {Button} from '../../shared/components/Button';
 import {Card} from '../../shared/components/Card';
 import {EventBreakdown} from '../../shared/components/EventBreakdown';
+import {EmergencyChip} from '../../shared/components/EmergencyChip';
 import {Screen} from '../../shared/components/Screen';
 import {StateView} from '../../shared/components/StateView';
 import {DeleteDriveButton} from './DeleteDriveButton';
 import {DriveNotices} from './DriveNotices';
-import {EmergencyChip} from './EmergencyChip';
 import {RouteSketch} from './RouteSketch';
 import {ScoreCard} from './ScoreCard';
 
@@ -39,8 +39,7 @@ export function DriveResultScreen({
     <Screen
       title={t('drive.result.title')}
       onBack={navigation.goBack}
-      accessory={<EmergencyChip />}
-      footer={isNew && <Button label={t('common.done')} onPress={navigation.goBack} />}>
+      accessory={<EmergencyChip />}>
       {drive === null ? (
         <StateView icon={Route} tone="neutral" title={t('drive.result.deleted')} />
       ) : (
@@ -63,6 +62,7 @@ export function DriveResultScreen({
             </Card>
           </Entrance>
           {children}
+          {isNew && <Button label={t('common.done')} onPress={navigation.goBack} />}
           <DeleteDriveButton drive={drive} />
         </>
       )}

@@ -12,7 +12,7 @@ import type {DriveRepository} from '../../services/drives/DriveRepository';
 import {useServices} from '../../services/ServicesContext';
 import {useListQuery} from '../../services/storage/useListQuery';
 import {Grid} from '../../shared/components/Grid';
-import {ListCard} from '../../shared/components/ListRow';
+import {Tile} from './Tile';
 
 const countDrives = (drives: DriveRepository): number => drives.count();
 
@@ -41,35 +41,31 @@ export function FeatureTiles(): ReactElement {
   const grade = useListQuery(aptitudeResults, findLastGrade);
   return (
     <Grid columnCount={2}>
-      <ListCard
+      <Tile
         icon={Users}
         title={t('common.tabs.family')}
-        caption={useFamilyStatus()}
-        trailing={null}
+        status={useFamilyStatus()}
         onPress={() => navigation.navigate('Tabs', {screen: 'Family'})}
       />
-      <ListCard
+      <Tile
         icon={Brain}
         tone="accent"
         title={t('home.tiles.aptitude')}
-        caption={grade ? t('common.grade', {grade}) : t('home.tiles.noGrade')}
-        trailing={null}
+        status={grade ? t('common.grade', {grade}) : t('home.tiles.noGrade')}
         onPress={() => navigation.navigate('Aptitude')}
       />
-      <ListCard
+      <Tile
         icon={Navigation}
         tone="success"
         title={t('common.tabs.navigate')}
-        caption={t('home.tiles.navigate')}
-        trailing={null}
+        status={t('home.tiles.navigate')}
         onPress={() => navigation.navigate('Tabs', {screen: 'Navigate'})}
       />
-      <ListCard
+      <Tile
         icon={List}
         tone="warning"
         title={t('common.tabs.records')}
-        caption={t('home.tiles.drives', {count: driveCount})}
-        trailing={null}
+        status={t('home.tiles.drives', {count: driveCount})}
         onPress={() => navigation.navigate('Tabs', {screen: 'Records'})}
       />
     </Grid>

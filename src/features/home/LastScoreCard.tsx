@@ -79,5 +79,5 @@ function LastDrive({drive, now}: {drive: Drive; now: number}): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: {gap: SPACING.xs, paddingTop: SPACING.sm},
+  card: {gap: SPACING.sm, paddingTop: SPACING.sm},
 });

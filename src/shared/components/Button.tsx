@@ -4,6 +4,7 @@ import {ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle} from 'rea
 import {LARGE_TOUCH_TARGET, RADIUS, SPACING} from '../theme/metrics';
 import {BRAND, type Palette} from '../theme/palette';
 import {usePalette} from '../theme/ThemeContext';
+import {useCompactLayout} from '../theme/useCompactLayout';
 import {AppText} from './AppText';
 import {Touchable} from './Touchable';
 
@@ -14,6 +15,7 @@ interface ButtonProps {
   label: string;
   onPress: () => void;
   variant?: ButtonVariant;
+  /** Gives its room to the label in the compact layout. */
   icon?: LucideIcon;
   /** Draws the icon as a solid shape, for play and stop. */
   isIconFilled?: boolean;
@@ -37,6 +39,7 @@ export function Button({
 }: ButtonProps): ReactElement {
   const palette = usePalette();
   const {color, ...surface} = getColors(palette)[isDisabled ? 'disabled' : variant];
+  const isCompact = useCompactLayout();
   const isLink = variant === 'link' || variant === 'dangerLink';
   return (
     <Touchable
@@ -44,9 +47,16 @@ export function Button({
       onPress={onPress}
       disabled={isBusy || isDisabled}
       aria-busy={isBusy}
-      style={[styles.button, !isLink && styles.solid, isLarge && styles.large, surface, style]}>
+      style={[
+        styles.button,
+        !isLink && styles.solid,
+        isLarge && styles.large,
+        !isCompact && styles.padded,
+        surface,
+        style,
+      ]}>
       {isBusy && <ActivityIndicator color={color} />}
-      {!isBusy && Icon && (
+      {!isBusy && !isCompact && Icon && (
         <Icon color={color} fill={isIconFilled ? color : 'none'} size={isLarge ? 24 : 20} />
       )}
       <AppText
@@ -79,12 +89,12 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.sm,
+    padding: SPACING.sm,
     borderRadius: RADIUS.lg,
     borderWidth: 1,
     borderColor: 'transparent',
   },
+  padded: {paddingHorizontal: SPACING.lg},
   solid: {minHeight: 56},
   large: {minHeight: LARGE_TOUCH_TARGET, gap: SPACING.md},
 });

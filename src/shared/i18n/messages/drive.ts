@@ -66,7 +66,7 @@ export const en = {
 };
 
 export const ja: Translation<typeof en> = {
-  stop: '運転をおわる',
+  stop: '運転を終える',
   elapsed: '運転時間',
   events: '注意の回数',
   alertsOn: '音声案内オン',
@@ -74,8 +74,8 @@ export const ja: Translation<typeof en> = {
   noMotion: 'センサーなし：採点しません',
   gps: {searching: 'GPS 確認中', good: 'GPS 良好', weak: 'GPS 弱い', lost: 'GPS 圏外'},
   pocket: {
-    title: '画面を消して、しまってください',
-    message: 'ポケットやかばんの中でも記録は続きます。',
+    title: '画面を消して\nポケットへ',
+    message: 'かばんの中でも記録は続きます。',
   },
   noVoice: {
     title: '日本語の音声が入っていません',

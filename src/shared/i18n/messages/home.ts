@@ -50,7 +50,7 @@ export const ja: Translation<typeof en> = {
     navigate: '自宅・周辺へ',
     unread_other: '新着 {{count}}件',
     links_other: 'つながり {{count}}件',
-    noLinks: '家族とつながる',
+    noLinks: '招待・見守り',
     drives_other: '{{count}}回',
   },
 };
