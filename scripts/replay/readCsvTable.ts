@@ -105,11 +105,14 @@ export function readCsvTable(
     );
   }
   const columnIndexes = indexColumns(filePath, header, requiredColumns);
+  // A spreadsheet may append empty columns to any line.
+  const columnCount = header.cells.findLastIndex(name => name !== '') + 1;
   return dataLines.map(({lineNumber, cells}) => {
     const source = `${filePath}, line ${lineNumber}`;
-    if (cells.slice(header.cells.length).some(cell => cell !== '')) {
+    const extraCells = cells.slice(columnCount);
+    if (cells.length < columnCount || extraCells.some(cell => cell !== '')) {
       throw new Error(
-        `${source}: "${cells.join(',')}" has ${cells.length} values; expected ${header.cells.length}`,
+        `${source}: "${cells.join(',')}" has ${cells.length} values; expected ${columnCount}`,
       );
     }
     return new CsvRow(source, columnIndexes, cells);

@@ -10,6 +10,8 @@ import {
 
 /** Evidence is in g²·s. Pulling away gently once gives about this much. */
 const MIN_ALIGNED_EVIDENCE = 0.003;
+/** Noise alone gives less evidence than this many times the squared mismatch of the sensors. */
+const NOISE_EVIDENCE_FACTOR = 2;
 /** Each second lies in about this many windows, counted by weight. */
 const WINDOW_OVERLAP = 5;
 /** New evidence displaces old, so a straight road forgets nothing. About five ordinary stops. */
@@ -17,12 +19,22 @@ const MEMORY_EVIDENCE = 0.5;
 /** However hard the driving, the memory spans this many windows. */
 const MIN_MEMORY_WINDOW_COUNT = 20;
 /** A window this clear overrules the memory when it points elsewhere: the phone has spun. */
-const OVERRULING_EVIDENCE = 0.02;
-const OVERRULING_CORRELATION = 0.93;
-const OVERRULING_COSINE = Math.cos(40 * RADIANS_PER_DEGREE);
+const OVERRULING_EVIDENCE = 0.01;
+const OVERRULING_CORRELATION = 0.9;
+const MIN_SPIN_RADIANS = 15 * RADIANS_PER_DEGREE;
 /** After a slip the old axis is roughly right. It counts as one moderate manoeuvre. */
 const EVIDENCE_AFTER_SLIP = 0.04;
 const MAX_SLIP_COSINE = Math.cos(30 * RADIANS_PER_DEGREE);
+
+/** The lower the window's `correlation`, the less certain its direction and the wider the angle. */
+function contradicts(windowForward: Vector, correlation: number, knownForward: Vector): boolean {
+  const minRadians = Math.max(MIN_SPIN_RADIANS, 2 * Math.acos(Math.min(correlation, 1)));
+  return (
+    norm(windowForward) >= OVERRULING_EVIDENCE &&
+    correlation >= OVERRULING_CORRELATION &&
+    dot(normalize(windowForward), normalize(knownForward)) < Math.cos(minRadians)
+  );
+}
 
 /** Remembers which way is forward, from the manoeuvres since the phone last moved. */
 export class ForwardAxisMemory {
@@ -30,8 +42,9 @@ export class ForwardAxisMemory {
 
   private up: Vector = ZERO_VECTOR;
 
-  isAligned(): boolean {
-    return norm(resolveForward(this.evidence, this.up)) >= MIN_ALIGNED_EVIDENCE;
+  isAligned(mismatchG: number): boolean {
+    const minEvidence = Math.max(MIN_ALIGNED_EVIDENCE, NOISE_EVIDENCE_FACTOR * mismatchG ** 2);
+    return norm(resolveForward(this.evidence, this.up)) >= minEvidence;
   }
 
   /** Returns the evidence with the window added. If the two sensors disagree, it counts little. */
@@ -42,10 +55,7 @@ export class ForwardAxisMemory {
       return this.evidence;
     }
     const correlation = length / fit.maxEvidence;
-    const isOverruled =
-      length >= OVERRULING_EVIDENCE &&
-      correlation >= OVERRULING_CORRELATION &&
-      dot(normalize(forward), normalize(resolveForward(this.evidence, up))) < OVERRULING_COSINE;
+    const isOverruled = contradicts(forward, correlation, resolveForward(this.evidence, up));
     const weight = (correlation * correlation) / WINDOW_OVERLAP;
     const decay = Math.min((length * weight) / MEMORY_EVIDENCE, 1 / MIN_MEMORY_WINDOW_COUNT);
     return combineEvidence(this.evidence, isOverruled ? 0 : 1 - decay, fit.evidence, weight);

@@ -1,7 +1,7 @@
-import {MINUTE_MS} from '../units';
+import {MINUTE_MS, SECOND_MS} from '../units';
 import type {AccelerationBuffer} from './AccelerationBuffer';
 import type {GpsInterval} from './GpsTrack';
-import {combine, norm, subtract, type Vector, ZERO_VECTOR} from './vector';
+import {addScaled, norm, subtract, type Vector, ZERO_VECTOR} from './vector';
 
 /** Phones report speed up to about 3 s late. */
 const MAX_LATENCY_MS = 3500;
@@ -9,7 +9,11 @@ const TYPICAL_LATENCY_MS = 500;
 const CANDIDATE_SPACING_MS = 250;
 /** Each interval is compared with the mean of this span before it, which cancels gravity. */
 const BASELINE_MS = 6000;
+/** Each block of this length gets its own axes, so a move of the phone spoils only one. */
+const BLOCK_MS = 15 * SECOND_MS;
 const MEMORY_MS = 5 * MINUTE_MS;
+/** Steady driving says nothing about the latency. */
+const MIN_CHANGE_G = 0.03;
 /** Limits the weight of a moved phone or a wrong fix. */
 const MAX_CHANGE_G = 0.35;
 /** In g² per millisecond from the typical latency. It decides only until the first manoeuvre. */
@@ -17,18 +21,23 @@ const PRIOR_PENALTY = 1e-6;
 /** A candidate is plausible while its error, in g², is within this margin of the best. */
 const PLAUSIBLE_ERROR_MARGIN = 0.02;
 
-/** Running sums for one latency, of the accelerometer's change and its products with GPS's. */
 interface Candidate {
   latencyMs: number;
-  squaredSum: number;
+  /** The squared error, apart from the products of the current block and a common constant. */
+  partialError: number;
+  /** The current block's sums of the accelerometer's change times that of GPS. */
   forwardProducts: Vector;
   leftProducts: Vector;
+}
+
+function calculateError({partialError, forwardProducts, leftProducts}: Candidate): number {
+  return partialError - 2 * (norm(forwardProducts) + norm(leftProducts));
 }
 
 function createCandidates(): Candidate[] {
   return Array.from({length: MAX_LATENCY_MS / CANDIDATE_SPACING_MS + 1}, (_, index) => ({
     latencyMs: index * CANDIDATE_SPACING_MS,
-    squaredSum: 0,
+    partialError: 0,
     forwardProducts: ZERO_VECTOR,
     leftProducts: ZERO_VECTOR,
   }));
@@ -70,6 +79,7 @@ export class GpsLatencyEstimator {
 
   private readonly candidates = createCandidates();
   private processedUntilMs = -Infinity;
+  private blockEndMs = -Infinity;
 
   constructor(private readonly buffer: AccelerationBuffer) {}
 
@@ -87,10 +97,20 @@ export class GpsLatencyEstimator {
         index,
         Math.max(interval.startMs - BASELINE_MS, this.buffer.startMs + MAX_LATENCY_MS),
       );
+      if (interval.endMs > this.blockEndMs) {
+        this.startBlock(interval.startMs);
+      }
       if (baseline !== null) {
         this.addChange(baseline, interval);
-        this.selectLatency();
       }
+    }
+  }
+
+  private startBlock(startMs: number): void {
+    this.blockEndMs = startMs + BLOCK_MS;
+    for (const candidate of this.candidates) {
+      candidate.partialError = calculateError(candidate) * (1 - BLOCK_MS / MEMORY_MS);
+      candidate.forwardProducts = candidate.leftProducts = ZERO_VECTOR;
     }
   }
 
@@ -98,10 +118,13 @@ export class GpsLatencyEstimator {
     const {buffer} = this;
     const forwardChangeG = forwardG - baseline.forwardG;
     const leftChangeG = leftG - baseline.leftG;
-    const gpsFactor = Math.min(MAX_CHANGE_G / Math.hypot(forwardChangeG, leftChangeG), 1);
-    const retention = 1 - (endMs - startMs) / MEMORY_MS;
+    const gpsChangeG = Math.hypot(forwardChangeG, leftChangeG);
+    if (gpsChangeG < MIN_CHANGE_G) {
+      return;
+    }
+    const gpsFactor = Math.min(MAX_CHANGE_G / gpsChangeG, 1);
     for (const candidate of this.candidates) {
-      const {latencyMs, squaredSum, forwardProducts, leftProducts} = candidate;
+      const {latencyMs, forwardProducts, leftProducts} = candidate;
       const change = subtract(
         buffer.getMean(startMs - latencyMs, endMs - latencyMs),
         buffer.getMean(baseline.startMs - latencyMs, startMs - latencyMs),
@@ -109,24 +132,19 @@ export class GpsLatencyEstimator {
       const changeG = norm(change);
       const measuredFactor = changeG > MAX_CHANGE_G ? MAX_CHANGE_G / changeG : 1;
       const factor = measuredFactor * gpsFactor;
-      candidate.squaredSum = squaredSum * retention + (changeG * measuredFactor) ** 2;
-      candidate.forwardProducts = combine(
-        forwardProducts,
-        retention,
-        change,
-        forwardChangeG * factor,
-      );
-      candidate.leftProducts = combine(leftProducts, retention, change, leftChangeG * factor);
+      candidate.partialError += (changeG * measuredFactor) ** 2;
+      candidate.forwardProducts = addScaled(forwardProducts, change, forwardChangeG * factor);
+      candidate.leftProducts = addScaled(leftProducts, change, leftChangeG * factor);
     }
+    this.selectLatency();
   }
 
   private selectLatency(): void {
     let bestError = Infinity;
-    for (const {latencyMs, squaredSum, forwardProducts, leftProducts} of this.candidates) {
+    for (const candidate of this.candidates) {
+      const {latencyMs} = candidate;
       const error =
-        squaredSum -
-        2 * (norm(forwardProducts) + norm(leftProducts)) +
-        PRIOR_PENALTY * Math.abs(latencyMs - TYPICAL_LATENCY_MS);
+        calculateError(candidate) + PRIOR_PENALTY * Math.abs(latencyMs - TYPICAL_LATENCY_MS);
       if (error < bestError) {
         bestError = error;
         this.latencyMs = latencyMs;

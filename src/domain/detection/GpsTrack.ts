@@ -9,6 +9,8 @@ export interface GpsInterval {
   endMs: number;
   forwardG: number;
   leftG: number;
+  /** The car was driving without a known heading, so `leftG` is 0 whether it turned or not. */
+  lacksHeading?: boolean;
 }
 
 interface Velocity {
@@ -25,14 +27,13 @@ const MAX_INTERVAL_MS = 3500;
 const MAX_PLAUSIBLE_G = 1.8;
 const HISTORY_MS = 20 * SECOND_MS;
 
-/** Speed times the change of heading. At walking speed the heading is noise. */
-function calculateLeftVelocityChange(from: Velocity, to: Velocity): number {
-  if (
-    from.headingDeg === null ||
-    to.headingDeg === null ||
-    Math.min(from.speedMps, to.speedMps) < MIN_DRIVING_SPEED_MPS
-  ) {
+/** Speed times the change of heading, or null if unknown. At walking speed the heading is noise. */
+function calculateLeftVelocityChange(from: Velocity, to: Velocity): number | null {
+  if (Math.min(from.speedMps, to.speedMps) < MIN_DRIVING_SPEED_MPS) {
     return 0;
+  }
+  if (from.headingDeg === null || to.headingDeg === null) {
+    return null;
   }
   const clockwiseDeg = ((to.headingDeg - from.headingDeg + 540) % 360) - 180;
   return (-clockwiseDeg * RADIANS_PER_DEGREE * (from.speedMps + to.speedMps)) / 2;
@@ -41,11 +42,14 @@ function calculateLeftVelocityChange(from: Velocity, to: Velocity): number {
 function createInterval(from: Velocity, to: Velocity): GpsInterval | null {
   const durationMs = to.timestampMs - from.timestampMs;
   const mpsPerG = (durationMs / SECOND_MS) * STANDARD_GRAVITY;
+  const leftChangeMps = calculateLeftVelocityChange(from, to);
   const forwardG = (to.speedMps - from.speedMps) / mpsPerG;
-  const leftG = calculateLeftVelocityChange(from, to) / mpsPerG;
-  return durationMs <= MAX_INTERVAL_MS && Math.hypot(forwardG, leftG) <= MAX_PLAUSIBLE_G
-    ? {startMs: from.timestampMs, endMs: to.timestampMs, forwardG, leftG}
-    : null;
+  const leftG = (leftChangeMps ?? 0) / mpsPerG;
+  if (durationMs > MAX_INTERVAL_MS || Math.hypot(forwardG, leftG) > MAX_PLAUSIBLE_G) {
+    return null;
+  }
+  const lacksHeading = leftChangeMps === null;
+  return {startMs: from.timestampMs, endMs: to.timestampMs, forwardG, leftG, lacksHeading};
 }
 
 /** The recent speed and acceleration of the car according to GPS. */

@@ -11,10 +11,10 @@ const TRUSTED_MISMATCH_G = 0.035;
 /** With the worst GPS, gravity is the mean of about 15 s. */
 const MIN_GAIN = 0.07;
 /** The error as a share of the input's: what always remains, and what the first input adds. */
-const LASTING_ERROR_SHARE = 0.12;
-const INITIAL_ERROR_SHARE = 2;
+const LASTING_ERROR_SHARE = 0.2;
+const INITIAL_ERROR_SHARE = 1.5;
 /** Without GPS, ordinary driving disturbs the input by about this much. */
-const UNCORRECTED_INPUT_ERROR_G = 0.07;
+const UNCORRECTED_INPUT_ERROR_G = 0.06;
 
 export interface GravityEstimate {
   /** In the device frame, in g. */

@@ -13,7 +13,7 @@ import {chooseAveraging, measureVibration} from './vibration';
 const RELEASE_SHARE = 0.8;
 const RELEASE_MS = SECOND_MS;
 /** A step is scanned only if one of its coarse means reaches this share of a threshold. */
-const SCREENING_SHARE = 0.6;
+const SCREENING_SHARE = 0.7;
 const SCREENING_SPAN_MS = 250;
 /** A manoeuvre leaves the vertical reading as it is. A phone that is tipped by hand lowers it. */
 const MIN_VERTICAL_SHARE = 0.8;

@@ -23,6 +23,8 @@ const TILT_SPAN_MS = 3 * SECOND_MS;
 /** That of an ordinary phone. */
 const INITIAL_MISMATCH_G = 0.05;
 const MISMATCH_MEMORY_STEP_COUNT = 30;
+/** A window that holds a move fits worse than this, so most need no search. */
+const MIN_MOVE_MISMATCH_G = 0.06;
 
 function coversStep(observations: readonly Observation[], stepStartMs: number): boolean {
   const centerMs = stepStartMs + STEP_MS / 2;
@@ -60,15 +62,26 @@ export class OrientationTracker {
     if (startMs < this.steadySinceMs) {
       return [];
     }
-    const window = collectObservations(this.buffer, intervals, startMs + STEP_MS / 2, latencyMs);
-    const laterCount = window.filter(item => item.startMs >= startMs).length;
-    if (laterCount < MIN_SIDE_COUNT && this.isTilting(startMs)) {
+    // Without a heading, GPS can show the forward axis, but would deny every turn.
+    const usableIntervals = this.axis.isAligned(this.mismatchG)
+      ? intervals.filter(interval => !interval.lacksHeading)
+      : intervals;
+    const centerMs = startMs + STEP_MS / 2;
+    const nearbyObservations = collectObservations(
+      this.buffer,
+      usableIntervals,
+      centerMs,
+      latencyMs,
+    );
+    const hasGps = coversStep(nearbyObservations, startMs);
+    const laterCount = nearbyObservations.filter(item => item.startMs >= startMs).length;
+    if ((!hasGps || laterCount < MIN_SIDE_COUNT) && this.isTilting(startMs)) {
       return this.handleMove(startMs + TILT_SPAN_MS);
     }
-    if (!coversStep(window, startMs)) {
+    if (!hasGps) {
       return this.alignWithoutGps(startMs);
     }
-    const observations = window.filter(item => item.startMs >= this.steadySinceMs);
+    const observations = nearbyObservations.filter(item => item.startMs >= this.steadySinceMs);
     return coversStep(observations, startMs) ? this.alignWithGps(startMs, observations) : [];
   }
 
@@ -83,18 +96,25 @@ export class OrientationTracker {
     const up = normalize(this.gravity.current ?? fit.mean.measured);
     const evidence = this.axis.combineWith(fit, up);
     const windowFrame = solveFrame(fit.mean, evidence);
-    const moveMs = findMoveTime(windowFrame, observations, this.mismatchG);
+    const windowMismatchG = measureMismatch(windowFrame, observations);
+    const moveMs =
+      windowMismatchG < MIN_MOVE_MISMATCH_G
+        ? null
+        : findMoveTime(windowFrame, observations, this.mismatchG);
     if (moveMs !== null || this.hasTilted(fit.mean.measured, windowFrame.gravity)) {
       return this.handleMove(moveMs ?? startMs);
     }
 
-    const windowMismatchG = measureMismatch(windowFrame, observations);
     this.mismatchG += (windowMismatchG - this.mismatchG) / MISMATCH_MEMORY_STEP_COUNT;
     const inputErrorG = Math.max(windowMismatchG, this.mismatchG);
     const gravity = this.gravity.addCorrected(windowFrame.gravity, inputErrorG);
     this.axis.followTilt(gravity.vector);
     this.axis.learn(fit);
-    const earlierSteps = this.axis.isAligned() ? this.unalignedSteps.splice(0) : [];
+    // GPS confirms each event of this step, so a tentative axis is enough for it.
+    if (!this.axis.isAligned(0)) {
+      return [];
+    }
+    const earlierSteps = this.axis.isAligned(this.mismatchG) ? this.unalignedSteps.splice(0) : [];
     return [
       ...earlierSteps.map(step => this.createStep(step, [])),
       this.createStep({startMs, gravity}, observations),
@@ -114,7 +134,7 @@ export class OrientationTracker {
   private alignWithoutGps(startMs: number): AlignedStep[] {
     const gravity = this.gravity.addUncorrected(this.buffer.getMean(startMs, startMs + STEP_MS));
     this.axis.followTilt(gravity.vector);
-    if (this.axis.isAligned()) {
+    if (this.axis.isAligned(this.mismatchG)) {
       return [this.createStep({startMs, gravity}, [])];
     }
     this.unalignedSteps.push({startMs, gravity});

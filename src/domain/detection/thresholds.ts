@@ -15,3 +15,7 @@ export const MANEUVER_THRESHOLDS: ManeuverThresholds = {
 
 /** Faster than a brisk walk. */
 export const MIN_DRIVING_SPEED_MPS = 2;
+
+export function isManeuverType(type: string): type is ManeuverType {
+  return type in MANEUVER_THRESHOLDS;
+}

@@ -12,11 +12,11 @@ const MEDIAN_SECOND_DIFFERENCE = 1.652;
 const TARGET_ERROR_G = 0.025;
 const MAX_SPAN_MS = 1000;
 /** The margin is this many times the error beyond what every mounted phone has. */
-const MARGIN_FACTOR = 1.5;
+const MARGIN_FACTOR = 1.25;
 const NEGLIGIBLE_ERROR_G = 0.012;
-/** The share of a span at each end that must hold the level by itself. */
-const EDGE_SHARE = 0.2;
+/** Each end of a span must hold the level by itself. The ends take this share of a span's growth. */
 const MIN_EDGE_MS = 100;
+const EDGE_GROWTH_SHARE = 0.4;
 
 /** How to test a threshold at the present level of vibration. */
 export interface Averaging {
@@ -59,7 +59,7 @@ export function chooseAveraging(minSpanMs: number, vibrationG: number): Averagin
   const estimateError = (durationMs: number): number => vibrationG * Math.sqrt(BIN_MS / durationMs);
   const neededMs = BIN_MS * (vibrationG / TARGET_ERROR_G) ** 2;
   const spanMs = roundToFrame(clamp(neededMs, minSpanMs, MAX_SPAN_MS));
-  const edgeMs = Math.max(roundToFrame(spanMs * EDGE_SHARE), MIN_EDGE_MS);
+  const edgeMs = MIN_EDGE_MS + roundToFrame((spanMs - minSpanMs) * EDGE_GROWTH_SHARE);
   return {
     spanMs,
     marginG: MARGIN_FACTOR * Math.max(estimateError(spanMs) - NEGLIGIBLE_ERROR_G, 0),
