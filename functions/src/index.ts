@@ -50,8 +50,9 @@ export const awardTrophies = defineCallable('awardTrophies', handleAwardTrophies
 function defineResultTrigger(type: ResultType) {
   const document = `${getSharedResultsPath('{driverId}', type)}/{documentId}`;
   return onDocumentWritten({document, retry: true}, ({data, params: {driverId, documentId}}) => {
-    const resultId: string = data?.after.data()?.resultId ?? data?.before.data()?.resultId;
-    return fanOutResult({type, driverId, documentId, resultId});
+    const result = data?.after.data() ?? data?.before.data();
+    // The emulator also reports the deletion of a missing document, as a resent delete is.
+    return result && fanOutResult({type, driverId, documentId, resultId: result.resultId});
   });
 }
 
