@@ -4,6 +4,7 @@ import {AppText} from '../../shared/components/AppText';
 import {RADIUS} from '../../shared/theme/metrics';
 import type {Tone} from '../../shared/theme/palette';
 import {usePalette} from '../../shared/theme/ThemeContext';
+import {useCompactLayout} from '../../shared/theme/useCompactLayout';
 
 export const CODE_CELL_GAP = 6;
 
@@ -13,17 +14,16 @@ interface CodeCellProps {
   children: ReactNode;
 }
 
-/** One character of an invite code. Six must fit in a row, so it ignores the font scale. */
+/** One character of an invite code. Six must fit in a row at any font scale. */
 export function CodeCell({outlineTone, children}: CodeCellProps): ReactElement {
   const palette = usePalette();
+  const isCompact = useCompactLayout();
   const colors = outlineTone
     ? {backgroundColor: palette.surface, borderColor: palette[outlineTone].fill}
     : {backgroundColor: palette.primary.tint, borderColor: palette.primary.tint};
   return (
     <View aria-hidden style={[styles.cell, colors]}>
-      <AppText variant="display" allowFontScaling={false}>
-        {children}
-      </AppText>
+      <AppText variant={isCompact ? 'figure' : 'display'}>{children}</AppText>
     </View>
   );
 }

@@ -26,7 +26,7 @@ export function EventCards({results}: {results: DriverResults}): ReactElement {
     const events = EVENT_TYPES.filter(type => eventCounts[type] > 0).map(type =>
       t('family.driver.eventCount', {event: t(`common.event.${type}`), value: eventCounts[type]}),
     );
-    return joinFacts(formatVerdict(score), ...events);
+    return `${formatVerdict(score)}\n${joinFacts(...events)}`.trim();
   }
 
   return (

@@ -25,9 +25,11 @@ export function FeedRow({item, isUnread}: {item: FeedItem; isUnread: boolean}): 
   const {links} = useServices().family;
   const name = useStore(links.store, () => links.find(item.activationId)?.name ?? item.senderName);
   const title = t(`family.feed.${item.type}`, {name});
-  const driveFacts =
-    item.type === 'drive' ? [formatVerdict(item.score), formatDistance(item.distanceKm)] : [];
-  const caption = joinFacts(formatTime(item.createdAt), ...driveFacts);
+  const time = formatTime(item.createdAt);
+  const caption =
+    item.type === 'drive'
+      ? `${formatVerdict(item.score)}\n${joinFacts(time, formatDistance(item.distanceKm))}`
+      : time;
   const unreadChip = isUnread ? <Chip label={t('family.feed.isNew')} tone="danger" /> : null;
 
   function describeResult(): string | null {

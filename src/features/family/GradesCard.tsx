@@ -6,27 +6,30 @@ import {useNow} from '../../services/useNow';
 import {AppText} from '../../shared/components/AppText';
 import {Card} from '../../shared/components/Card';
 import {GradeBadge} from '../../shared/components/GradeBadge';
+import {Grid} from '../../shared/components/Grid';
 import {useFormatter} from '../../shared/format/useFormatter';
 import {SPACING} from '../../shared/theme/metrics';
+import {useCompactLayout} from '../../shared/theme/useCompactLayout';
 
 export function GradesCard({results}: {results: AptitudeSummary[]}): ReactElement {
   const {t} = useTranslation();
   const {formatDay} = useFormatter();
   const now = useNow();
+  const isCompact = useCompactLayout();
   const latest = results.at(0);
   return (
     <Card title={t('family.driver.grades')}>
       {latest && (
-        <View style={styles.grades}>
+        <Grid columnCount={3}>
           {results.map(({resultId, grade, takenAt}) => (
-            <View key={resultId} style={styles.grade}>
+            <View key={resultId} style={isCompact ? styles.row : styles.column}>
               <GradeBadge grade={grade} />
-              <AppText variant="caption" tone="neutral">
+              <AppText variant="caption" tone="neutral" isCentered={!isCompact}>
                 {formatDay(takenAt, now)}
               </AppText>
             </View>
           ))}
-        </View>
+        </Grid>
       )}
       <AppText variant="caption" tone="neutral">
         {latest
@@ -41,6 +44,6 @@ export function GradesCard({results}: {results: AptitudeSummary[]}): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  grades: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md},
-  grade: {alignItems: 'center', gap: SPACING.xs},
+  row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
+  column: {alignItems: 'center', gap: SPACING.xs},
 });

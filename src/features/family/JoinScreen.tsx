@@ -61,13 +61,13 @@ function JoinForm({onLinked}: {onLinked: (driverName: string) => void}): ReactEl
       footer={
         <Button label={t('family.join.submit')} isBusy={isSubmitting} onPress={submitCode} />
       }>
-      <AppText>{t('family.join.instruction')}</AppText>
       <InviteCodeField
         value={code}
         error={error === null ? undefined : t(`family.errors.${error}`)}
         onChange={changeCode}
         onSubmit={submitCode}
       />
+      <AppText>{t('family.join.instruction')}</AppText>
       <Banner icon={Info} message={t('family.join.hint')} />
     </Screen>
   );

@@ -15,7 +15,7 @@ export function NotificationsNotice(): ReactElement | null {
   return status === null || status === 'granted' ? null : (
     <Banner
       icon={BellOff}
-      tone="neutral"
+      tone="warning"
       message={t('family.prompts.notificationsMessage')}
       action={{
         label: t('family.prompts.notificationsAction'),

@@ -26,13 +26,15 @@ export function ScoreCards({results}: {results: DriverResults}): ReactElement {
       )}
       <Card title={t('family.driver.latestDrive')}>
         {latestDrive ? (
-          <ScoreSummary score={latestDrive.score} caption={describeDrive(latestDrive)} />
+          <ScoreSummary score={latestDrive.score} caption={describeDrive(latestDrive)}>
+            <ScoreTrend {...week} />
+          </ScoreSummary>
         ) : (
           <AppText tone="neutral">{t('family.drivers.noDrives')}</AppText>
         )}
       </Card>
       {points.length >= 2 && (
-        <Card title={t('family.driver.scores')} accessory={<ScoreTrend {...week} />}>
+        <Card title={t('family.driver.scores')}>
           <ScoreChart points={points} />
         </Card>
       )}

@@ -52,7 +52,7 @@ export function WatchedDriverScreen({route}: StaticScreenProps<{driverId: string
       <DriverResultsView driver={driver} />
       <Banner icon={Lock} message={t('family.driver.privacy', {name: driver.name})} />
       <Button
-        label={t('family.unlink.action')}
+        label={t('family.driver.unlink')}
         variant="dangerLink"
         onPress={() => unlinkAndLeave(driver)}
       />

@@ -3,16 +3,19 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
 import {useEffect, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
 import {useServices} from '../../services/ServicesContext';
 import type {ResultRef} from '../../services/sharing/resultRef';
 import {useShareStatus} from '../../services/sharing/useShareStatus';
+import {AppText} from '../../shared/components/AppText';
 import {Banner} from '../../shared/components/Banner';
 import {Button} from '../../shared/components/Button';
 import {Card} from '../../shared/components/Card';
 import {Grid} from '../../shared/components/Grid';
 import {SwitchRow} from '../../shared/components/SwitchRow';
 import {useToast} from '../../shared/dialog/useToast';
+import {SPACING} from '../../shared/theme/metrics';
 
 const STATUS_STYLES = {
   waiting: {icon: Clock, tone: 'primary'},
@@ -41,17 +44,19 @@ export function ShareCard({resultType, resultId}: ResultRef): ReactElement {
   }
 
   return (
-    <Card>
-      <SwitchRow
-        title={t('sharing.toggle')}
-        caption={
-          watchers.length > 0
+    <Card style={styles.card}>
+      <View>
+        <SwitchRow
+          title={t('sharing.toggle')}
+          isOn={status !== 'private' && status !== 'withdrawing'}
+          onChange={setShared}
+        />
+        <AppText variant="caption" tone="neutral">
+          {watchers.length > 0
             ? t(`sharing.audience.${resultType}`, {names})
-            : t('sharing.audience.nobody')
-        }
-        isOn={status !== 'private' && status !== 'withdrawing'}
-        onChange={setShared}
-      />
+            : t('sharing.audience.nobody')}
+        </AppText>
+      </View>
       {status !== 'private' && (
         <Banner
           {...STATUS_STYLES[status]}
@@ -74,3 +79,7 @@ export function ShareCard({resultType, resultId}: ResultRef): ReactElement {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: {paddingTop: SPACING.sm},
+});

@@ -21,7 +21,7 @@ import {RECENT_DRIVE_COUNT, type DriverResults} from '../../domain/sharing/drive
 import {fetchDocuments} from './fetchDocuments';
 import type {LinkedPerson} from './linkedPerson';
 
-const RECENT_APTITUDE_RESULT_COUNT = 4;
+const RECENT_APTITUDE_RESULT_COUNT = 6;
 
 /** Ten drives a day over the two weeks that the weekly average compares. */
 const MAX_DRIVE_COUNT = 140;

@@ -2,12 +2,12 @@ import {v4 as createUuid} from 'uuid';
 import {z} from 'zod';
 import {createStore, type StoreApi} from 'zustand/vanilla';
 import {MAX_DRIVES_PER_SUBMISSION} from '../../domain/api/callables';
-import type {Drive} from '../../domain/drive/drive';
 import {
   applyDrive,
   INITIAL_TROPHY_STATE,
   trophyDriveSchema,
   trophyStateSchema,
+  type TrophyDrive,
   type TrophyState,
 } from '../../domain/trophies/trophies';
 import type {Unsubscribe} from '../../ports/Unsubscribe';
@@ -75,7 +75,7 @@ export class TrophyService implements Startable {
   }
 
   /** Ignores a repeat of the last drive, which the recorder reports again after process death. */
-  recordDrive(drive: Drive): void {
+  recordDrive(drive: TrophyDrive): void {
     const {lastDriveId, lastSequenceNumber, pendingDrives} = this.queue.getState();
     if (drive.id === lastDriveId) {
       return;

@@ -50,7 +50,7 @@ export const ja: Translation<typeof en> = {
   },
   perfect100: {
     name: '100点満点',
-    criteria: '1回の運転で100点をとる',
+    criteria: '100点を1回とる',
     progress: '最高 {{current}}点',
     next: '次は100点をめざしましょう',
   },
