@@ -30,7 +30,7 @@ export function createFakeVideoViews(
   }
 
   function VideoPlayer(props: VideoPlayerProps): ReactElement {
-    const {ref, path, isPaused, onProgress, onEnd, onError, style} = props;
+    const {ref, path, isPaused, onLoad, onProgress, onEnd, onError, style} = props;
     const element = useRef<HTMLVideoElement>(null);
     const url = useMemo(() => createDataUrl(files.contents.get(path)), [path]);
 
@@ -58,6 +58,9 @@ export function createFakeVideoViews(
           src={url}
           style={FILL_PARENT}
           muted
+          onLoadedMetadata={({currentTarget}) =>
+            onLoad({width: currentTarget.videoWidth, height: currentTarget.videoHeight})
+          }
           onTimeUpdate={event => onProgress(event.currentTarget.currentTime * SECOND_MS)}
           onEnded={onEnd}
           onError={onError}

@@ -11,6 +11,8 @@ export interface VideoPlayerProps {
   /** Absolute, without a `file://` prefix. */
   path: string;
   isPaused: boolean;
+  /** The size in pixels, after the video's rotation is applied. */
+  onLoad(size: {width: number; height: number}): void;
   onProgress(positionMs: number): void;
   onEnd(): void;
   /** The file is missing or cannot be decoded. */

@@ -57,11 +57,11 @@ export const scenes: Record<string, Scene> = {
     await phone.press(t('clips.mounting.confirm'));
     await phone.waitForText(t('clips.saveClip'));
     await phone.run(({simulator}) => simulator.setCruiseSpeed(40));
-    await drive(phone, 150);
+    await drive(phone, 110);
     await phone.run(({simulator}) => simulator.inject('hardBrake'));
     await drive(phone, 8);
     await capture('recording');
-    await drive(phone, 40);
+    await drive(phone, 80);
     await phone.press(t('clips.saveClip'));
     await page.setViewportSize(LANDSCAPE_VIEWPORT);
     await capture('recording-landscape');
@@ -103,9 +103,13 @@ export const scenes: Record<string, Scene> = {
     await phone.press(t('common.event.hardBrake'));
     await phone.press(t('clips.player.pause'));
     await capture('player');
+    await phone.page.setViewportSize(LANDSCAPE_VIEWPORT);
+    await capture('player-landscape');
+    await phone.page.setViewportSize(PHONE_VIEWPORT);
     await phone.press(t('clips.player.delete'));
     await capture('delete');
-    await phone.press(t('common.delete'));
+    await phone.press(t('common.cancel'));
+    await phone.press(t('common.back'));
     await phone.press(t('clips.trigger.interrupted'));
     await phone.waitForText(t('clips.player.errorTitle'));
     await capture('player-error');

@@ -2,14 +2,19 @@ import History from 'lucide-react-native/icons/history';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import type {Clip} from '../../domain/clips/clip';
+import {findMunicipalityName} from '../../services/places/findMunicipalityName';
+import {useServices} from '../../services/ServicesContext';
 import {Banner} from '../../shared/components/Banner';
-import {ListCard} from '../../shared/components/ListRow';
+import {Card} from '../../shared/components/Card';
+import {ListRow} from '../../shared/components/ListRow';
 import {joinFacts} from '../../shared/format/createFormatter';
+import {formatMegabytes} from '../../shared/format/formatMegabytes';
 import {useFormatter} from '../../shared/format/useFormatter';
 import {MapPanel} from '../../shared/map/MapPanel';
-import {describeClip, formatMegabytes} from './describeClip';
-import {useTownName} from './useTownName';
+import {SPACING} from '../../shared/theme/metrics';
+import {describeClip} from './describeClip';
 
 const MAP_HEIGHT = 160;
 
@@ -18,7 +23,7 @@ export function ClipDetails({clip}: {clip: Clip}): ReactElement {
   const {id, position, trigger, triggeredAt, triggerOffsetMs, sizeBytes} = clip;
   const {t} = useTranslation();
   const {formatFullDate, formatTime} = useFormatter();
-  const townName = useTownName(position);
+  const townName = findMunicipalityName(useServices(), position);
   const {title, icon, tone} = describeClip(clip, t);
   const time = `${formatFullDate(triggeredAt)} ${formatTime(triggeredAt)}`;
   const caption = joinFacts(time, ...(townName ? [townName] : []), formatMegabytes(sizeBytes));
@@ -28,7 +33,9 @@ export function ClipDetails({clip}: {clip: Clip}): ReactElement {
       {triggerOffsetMs === null && (
         <Banner icon={History} tone="warning" message={t(`clips.player.${missingTriggerKey}`)} />
       )}
-      <ListCard title={title} caption={caption} icon={icon} tone={tone} />
+      <Card style={styles.card}>
+        <ListRow title={title} caption={caption} icon={icon} tone={tone} />
+      </Card>
       {position ? (
         <MapPanel
           accessibilityLabel={t('clips.player.map')}
@@ -41,3 +48,7 @@ export function ClipDetails({clip}: {clip: Clip}): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  card: {padding: SPACING.md},
+});

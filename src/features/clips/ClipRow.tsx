@@ -3,18 +3,21 @@ import Lock from 'lucide-react-native/icons/lock';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {isProtected, type Clip} from '../../domain/clips/clip';
+import {findMunicipalityName} from '../../services/places/findMunicipalityName';
+import {useServices} from '../../services/ServicesContext';
 import {ListCard} from '../../shared/components/ListRow';
 import {joinFacts} from '../../shared/format/createFormatter';
 import {useFormatter} from '../../shared/format/useFormatter';
 import {usePalette} from '../../shared/theme/ThemeContext';
+import {useCompactLayout} from '../../shared/theme/useCompactLayout';
 import {describeClip, formatClipLength} from './describeClip';
-import {useTownName} from './useTownName';
 
 export function ClipRow({clip, onPress}: {clip: Clip; onPress: () => void}): ReactElement {
   const {t} = useTranslation();
   const palette = usePalette();
   const time = useFormatter().formatTime(clip.triggeredAt);
-  const townName = useTownName(clip.position);
+  const services = useServices();
+  const townName = useCompactLayout() ? null : findMunicipalityName(services, clip.position);
   const description = describeClip(clip, t);
   const caption = joinFacts(time, formatClipLength(clip, t), ...(townName ? [townName] : []));
   const protection = isProtected(clip) ? [t('clips.protected')] : [];

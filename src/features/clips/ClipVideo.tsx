@@ -15,14 +15,15 @@ import {Chip} from '../../shared/components/Chip';
 import {Touchable} from '../../shared/components/Touchable';
 import {formatStopwatch} from '../../shared/format/createFormatter';
 import {useNativeViews} from '../../shared/NativeViewsContext';
-import {RADIUS, SPACING} from '../../shared/theme/metrics';
+import {MAX_CONTENT_WIDTH, RADIUS, SPACING} from '../../shared/theme/metrics';
 import {BRAND, DARK_PALETTE} from '../../shared/theme/palette';
 import {SeekBar} from './SeekBar';
 import {usePlayback} from './usePlayback';
 
 /** "Play the moment" starts this long before the trigger. */
 const LEAD_IN_MS = 3 * SECOND_MS;
-/** In landscape the controls stay on screen below the video. */
+const ASPECT_RATIO = 16 / 9;
+/** The controls stay on screen below the video. */
 const MAX_WINDOW_HEIGHT_FRACTION = 0.55;
 
 export function ClipVideo({clip}: {clip: Clip}): ReactElement {
@@ -30,8 +31,9 @@ export function ClipVideo({clip}: {clip: Clip}): ReactElement {
   const {t} = useTranslation();
   const {clips} = useServices();
   const {VideoPlayer} = useNativeViews();
-  const maxHeight = useWindowDimensions().height * MAX_WINDOW_HEIGHT_FRACTION;
+  const windowSize = useWindowDimensions();
   const {player, positionMs, isPlaying, ...playback} = usePlayback(durationMs);
+  const [isPortrait, setIsPortrait] = useState(false);
   const [hasFailed, setHasFailed] = useState(false);
 
   if (hasFailed) {
@@ -46,15 +48,21 @@ export function ClipVideo({clip}: {clip: Clip}): ReactElement {
     );
   }
 
+  const width = Math.min(windowSize.width, MAX_CONTENT_WIDTH) - 2 * SPACING.lg;
+  const height = Math.min(
+    isPortrait ? width * ASPECT_RATIO : width / ASPECT_RATIO,
+    windowSize.height * MAX_WINDOW_HEIGHT_FRACTION,
+  );
   const ToggleIcon = isPlaying ? Pause : Play;
   const formatRounded = (timeMs: number): string => formatStopwatch(timeMs + SECOND_MS / 2);
   return (
     <Card style={styles.card}>
-      <View style={[styles.frame, {maxHeight}]}>
+      <View style={[styles.frame, {height}]}>
         <VideoPlayer
           ref={player}
           path={clips.getPath(clip.id)}
           isPaused={!isPlaying || playback.isScrubbing}
+          onLoad={size => setIsPortrait(size.height > size.width)}
           onProgress={playback.handleProgress}
           onEnd={playback.handleEnd}
           onError={() => setHasFailed(true)}
@@ -95,7 +103,7 @@ export function ClipVideo({clip}: {clip: Clip}): ReactElement {
 
 const styles = StyleSheet.create({
   card: {gap: 0, padding: 0, overflow: 'hidden'},
-  frame: {width: '100%', aspectRatio: 16 / 9, backgroundColor: DARK_PALETTE.background},
+  frame: {backgroundColor: DARK_PALETTE.background},
   controls: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,11 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator} from 'react-native';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
 import {useServices} from '../../services/ServicesContext';
 import {ListCard} from '../../shared/components/ListRow';
 import {SectionLabel} from '../../shared/components/SectionLabel';
+import {SPACING} from '../../shared/theme/metrics';
 import {usePalette} from '../../shared/theme/ThemeContext';
 import {ClipRow} from './ClipRow';
 
@@ -21,7 +22,7 @@ export function DriveClips({driveId}: {driveId: string}): ReactElement | null {
     return null;
   }
   return (
-    <>
+    <View style={styles.list}>
       <SectionLabel>{t('clips.driveClips')}</SectionLabel>
       {driveClips.reverse().map(clip => (
         <ClipRow
@@ -32,10 +33,15 @@ export function DriveClips({driveId}: {driveId: string}): ReactElement | null {
       ))}
       {isSaving && (
         <ListCard
-          title={t('clips.savingBadge')}
-          leading={<ActivityIndicator color={primary.text} />}
+          title={t('clips.badge.saving')}
+          leading={<ActivityIndicator color={primary.text} style={styles.spinner} />}
         />
       )}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  list: {gap: SPACING.sm},
+  spinner: {width: 40},
+});

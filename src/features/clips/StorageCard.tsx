@@ -10,8 +10,8 @@ import {AppText} from '../../shared/components/AppText';
 import {Card} from '../../shared/components/Card';
 import {Chip} from '../../shared/components/Chip';
 import {ProgressBar} from '../../shared/components/ProgressBar';
+import {formatMegabytes} from '../../shared/format/formatMegabytes';
 import {SPACING} from '../../shared/theme/metrics';
-import {formatMegabytes} from './describeClip';
 
 export function StorageCard({clips}: {clips: readonly Clip[]}): ReactElement {
   const {t} = useTranslation();

@@ -8,8 +8,6 @@ import {SECOND_MS} from '../../domain/units';
 import {EVENT_ICONS} from '../../shared/components/eventIcons';
 import type {Tone} from '../../shared/theme/palette';
 
-const BYTES_PER_MB = 1e6;
-
 interface ClipDescription {
   title: string;
   icon: LucideIcon;
@@ -32,10 +30,4 @@ export function describeClip({trigger, event}: Clip, t: TFunction): ClipDescript
 /** "30 s" */
 export function formatClipLength({durationMs}: Clip, t: TFunction): string {
   return t('clips.seconds', {seconds: Math.max(Math.round(durationMs / SECOND_MS), 1)});
-}
-
-/** "0.6 MB", "15 MB" */
-export function formatMegabytes(byteCount: number): string {
-  const megabytes = byteCount / BYTES_PER_MB;
-  return `${megabytes.toFixed(megabytes < 10 ? 1 : 0)}\u00A0MB`;
 }

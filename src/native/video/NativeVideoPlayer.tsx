@@ -4,7 +4,7 @@ import {SECOND_MS} from '../../domain/units';
 import type {VideoPlayerProps} from '../../ports/VideoPlayer';
 
 export function NativeVideoPlayer(props: VideoPlayerProps): ReactElement {
-  const {ref, path, isPaused, onProgress, onEnd, onError, style} = props;
+  const {ref, path, isPaused, onLoad, onProgress, onEnd, onError, style} = props;
   const video = useRef<VideoRef>(null);
   const source = useMemo(() => ({uri: `file://${path}`}), [path]);
 
@@ -22,6 +22,7 @@ export function NativeVideoPlayer(props: VideoPlayerProps): ReactElement {
       // Clips are silent, so other apps' audio and the app's speech settings stay untouched.
       disableAudioSessionManagement
       disableFocus
+      onLoad={({naturalSize}) => onLoad(naturalSize)}
       onProgress={({currentTime}) => onProgress(currentTime * SECOND_MS)}
       onEnd={onEnd}
       onError={onError}

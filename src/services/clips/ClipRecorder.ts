@@ -122,6 +122,7 @@ export class ClipRecorder implements DriveObserver, Startable {
     if (this.drive) {
       this.journal.update(this.drive.id, () => ({isEnded: true}));
       this.releaseDrive();
+      this.feedback.reset();
       this.updateSuspension();
       this.writer.processSessions();
     }
@@ -131,8 +132,7 @@ export class ClipRecorder implements DriveObserver, Startable {
     this.stopWatchingSpace?.();
     this.drive = null;
     this.isStorageFull = false;
-    this.feedback.endOutage();
-    this.feedback.clearNotice();
+    this.feedback.cancelNoticeTimer();
   }
 
   private trigger(cause: ClipCause): void {

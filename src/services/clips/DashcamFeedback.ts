@@ -32,7 +32,7 @@ export class DashcamFeedback {
   }));
 
   private readonly announcedOutages = new Set<Outage>();
-  private cancelNoticeTimer: Unsubscribe | null = null;
+  private cancelTimer: Unsubscribe | null = null;
 
   constructor(private readonly services: Pick<CoreServices, 'clock' | 't' | 'voice'>) {}
 
@@ -55,12 +55,20 @@ export class DashcamFeedback {
     const {clock, t, voice} = this.services;
     voice.announce(t(`clips.notice.${notice}`));
     this.state.setState({notice});
-    this.cancelNoticeTimer?.();
-    this.cancelNoticeTimer = clock.setTimeout(() => this.clearNotice(), NOTICE_DURATION_MS);
+    this.cancelNoticeTimer();
+    this.cancelTimer = clock.setTimeout(
+      () => this.state.setState({notice: null}),
+      NOTICE_DURATION_MS,
+    );
   }
 
-  clearNotice(): void {
-    this.cancelNoticeTimer?.();
+  cancelNoticeTimer(): void {
+    this.cancelTimer?.();
+  }
+
+  /** Call when the drive ends. */
+  reset(): void {
+    this.endOutage();
     this.state.setState({notice: null});
   }
 }

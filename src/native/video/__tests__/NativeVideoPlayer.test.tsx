@@ -13,7 +13,13 @@ jest.mock('react-native-video', () => {
 });
 
 function renderPlayer() {
-  const props = {ref: createRef(), onProgress: jest.fn(), onEnd: jest.fn(), onError: jest.fn()};
+  const props = {
+    ref: createRef(),
+    onLoad: jest.fn(),
+    onProgress: jest.fn(),
+    onEnd: jest.fn(),
+    onError: jest.fn(),
+  };
   render(<NativeVideoPlayer path="/video/clip.mp4" isPaused {...props} />);
   return props;
 }
@@ -31,6 +37,12 @@ it('reports progress in milliseconds', () => {
   const {onProgress} = renderPlayer();
   fireEvent(screen.root, 'progress', {currentTime: 1.5, playableDuration: 30});
   expect(onProgress).toHaveBeenCalledWith(1500);
+});
+
+it('reports the size of the loaded video', () => {
+  const {onLoad} = renderPlayer();
+  fireEvent(screen.root, 'load', {duration: 30, naturalSize: {width: 720, height: 1280}});
+  expect(onLoad).toHaveBeenCalledWith({width: 720, height: 1280});
 });
 
 it('seeks in seconds', () => {

@@ -3,8 +3,8 @@ import {Emitter} from '../../../domain/Emitter';
 /** One recording per output at a time, and a stop that resolves before the file is finalized. */
 class MockRecorder {
   isRecording = false;
-  finalize = () => {};
-  fail = _error => {};
+  finalize: () => void;
+  fail: (error: Error) => void;
 
   constructor(
     private readonly output,
