@@ -2,7 +2,6 @@ import {DarkTheme, DefaultTheme, NavigationContainer} from '@react-navigation/na
 import {useMemo, type ReactElement} from 'react';
 import {useStore} from 'zustand';
 import {AptitudeCheckScreen} from '../features/aptitude/AptitudeCheckScreen';
-import {AptitudeResultScreen} from '../features/aptitude/AptitudeResultScreen';
 import {AptitudeScreen} from '../features/aptitude/AptitudeScreen';
 import {AccountDeletingScreen} from '../features/auth/AccountDeletingScreen';
 import {AccountMovedScreen} from '../features/auth/AccountMovedScreen';
@@ -26,6 +25,7 @@ import {TransferOutScreen} from '../features/settings/TransferOutScreen';
 import {TrophiesScreen} from '../features/trophies/TrophiesScreen';
 import {useServices} from '../services/ServicesContext';
 import {usePalette} from '../shared/theme/ThemeContext';
+import {AptitudeResultRoute} from './aptitudeRoutes';
 import {DriveDiscardedRoute, DriveResultRoute, DriveRoute} from './driveRoutes';
 import {Stack} from './routes';
 import {TabNavigator} from './TabNavigator';
@@ -38,8 +38,12 @@ const MAIN_SCREENS = (
     <Stack.Screen name="ClipPlayer" component={ClipPlayerScreen} />
     <Stack.Screen name="Trophies" component={TrophiesScreen} />
     <Stack.Screen name="Aptitude" component={AptitudeScreen} />
-    <Stack.Screen name="AptitudeCheck" component={AptitudeCheckScreen} />
-    <Stack.Screen name="AptitudeResult" component={AptitudeResultScreen} />
+    <Stack.Screen
+      name="AptitudeCheck"
+      component={AptitudeCheckScreen}
+      options={{gestureEnabled: false}}
+    />
+    <Stack.Screen name="AptitudeResult" component={AptitudeResultRoute} />
     <Stack.Screen name="Invite" component={InviteScreen} />
     <Stack.Screen name="Join" component={JoinScreen} />
     <Stack.Screen name="Feed" component={FeedScreen} />

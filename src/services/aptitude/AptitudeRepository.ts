@@ -10,4 +10,10 @@ export class AptitudeRepository extends RecordList<AptitudeResult> {
       getTime: result => result.takenAt,
     });
   }
+
+  /** The newest result that is older than `result`. */
+  findPrevious({takenAt}: AptitudeResult): AptitudeResult | null {
+    const laterCount = this.listNewest({since: takenAt}).length;
+    return this.listNewest({limit: laterCount + 1}).at(laterCount) ?? null;
+  }
 }
