@@ -19,7 +19,10 @@ interface Sheet {
   onHidden: () => void;
 }
 
-/** The app's only modal. Sheets queue, because iOS cannot present one while another closes. */
+/**
+ * The app's only modal. Sheets queue, because iOS cannot present one while another closes. They
+ * hold no text fields: on Android the keyboard would cover them.
+ */
 export function DialogHost({children}: {children: ReactNode}): ReactElement {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
@@ -60,16 +63,13 @@ export function DialogHost({children}: {children: ReactNode}): ReactElement {
         backdropOpacity={0.55}
         deviceWidth={width}
         deviceHeight={height}
-        avoidKeyboard
         statusBarTranslucent
         onBackdropPress={() => setIsClosing(true)}
         onBackButtonPress={() => setIsClosing(true)}
         onModalHide={showNextSheet}
         style={[styles.modal, {paddingTop: insets.top + SPACING.xxl}]}>
         <View style={[styles.sheet, {paddingBottom: insets.bottom}]}>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {sheet?.content}
-          </ScrollView>
+          <ScrollView contentContainerStyle={styles.content}>{sheet?.content}</ScrollView>
         </View>
       </Modal>
     </DialogContext>
@@ -78,9 +78,10 @@ export function DialogHost({children}: {children: ReactNode}): ReactElement {
 
 const createStyles = (palette: Palette) =>
   StyleSheet.create({
-    modal: {margin: 0, alignItems: 'center', justifyContent: 'flex-end'},
+    modal: {margin: 0, justifyContent: 'flex-end'},
     sheet: {
       flexShrink: 1,
+      alignSelf: 'center',
       width: '100%',
       maxWidth: MAX_CONTENT_WIDTH,
       borderTopLeftRadius: RADIUS.xl,
