@@ -3,7 +3,7 @@ import {Mp4Error} from './Mp4Error';
 
 const EMPTY_EDIT_MEDIA_TIME = -1;
 
-export interface MediaEdit {
+interface MediaEdit {
   /** The empty time before the media, in the movie's timescale. */
   delay: number;
   /** The first presented time, in the media's timescale. */

@@ -7,7 +7,7 @@ import {TICKS_PER_MS, type ByteRange} from './videoTrack';
 /** 1 MiB as base64. */
 const MAX_COPY_SIZE = 768 * 1024;
 
-export interface RemuxResult {
+interface RemuxResult {
   /** The start of the output on the sources' timeline. */
   startMs: number;
   durationMs: number;

@@ -12,7 +12,7 @@ const FIRST_RETRY_DELAY_MS = SECOND_MS;
 const MAX_RETRY_DELAY_MS = 30 * SECOND_MS;
 
 /** Why the camera should not record. */
-export type Suspension = 'off' | 'paused' | 'storageFull';
+type Suspension = 'off' | 'paused' | 'storageFull';
 /** `starting` includes the gap between two segments. Only `recording` means that frames are kept. */
 export type RecordingStatus = Suspension | 'starting' | 'recording' | 'fault';
 
