@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import type {Fix} from '../drive/sensorData';
 import {calculateDistanceM} from '../geo/coordinates';
+import {isReachable} from '../location/fixQuality';
 import {KMH_PER_MPS, MINUTE_MS, SECOND_MS} from '../units';
 import type {AccidentSpot} from './accidentSpot';
 import {SpotIndex} from './SpotIndex';
@@ -24,6 +25,12 @@ export interface SpotCheck {
 /** The absolute value keeps a clock that was set back from silencing a spot for longer. */
 function isCooldownActive(startedAtMs: number | undefined, nowMs: number): boolean {
   return startedAtMs !== undefined && Math.abs(nowMs - startedAtMs) < COOLDOWN_MS;
+}
+
+/** False across a gap, and when the receiver corrects a wrong position with a jump. */
+function isDrivenSegment(start: Fix, end: Fix): boolean {
+  const durationMs = Math.abs(end.timestampMs - start.timestampMs);
+  return durationMs <= MAX_SEGMENT_DURATION_MS && isReachable(start, end);
 }
 
 /** Decides, fix by fix, when a driver is warned of an accident spot. */
@@ -58,7 +65,7 @@ export class SpotAlertRule {
 
   private findEnteredSpots(fix: Fix): AccidentSpot[] {
     const start = this.previousFix;
-    if (!start || Math.abs(fix.timestampMs - start.timestampMs) > MAX_SEGMENT_DURATION_MS) {
+    if (!start || !isDrivenSegment(start, fix)) {
       return this.index.findOnSegment(fix, fix);
     }
     return this.index

@@ -54,6 +54,10 @@ describe('entry', () => {
     expect(listAlerts(createRule(), [createFix(0, -500), createFix(120, 500)])).toEqual([]);
   });
 
+  test('gives no alert for a spot on the line of a position jump', () => {
+    expect(listAlerts(createRule(), [createFix(0, -2000), createFix(5, 2000)])).toEqual([]);
+  });
+
   test.each([
     [10.1, 1],
     [10, 0],
