@@ -7,11 +7,21 @@ import {
   type ReactNativeAsyncStorage,
 } from 'firebase/auth';
 import {connectFirestoreEmulator, type Firestore, initializeFirestore} from 'firebase/firestore';
-import {connectFunctionsEmulator, type Functions, getFunctions} from 'firebase/functions';
+import {type Functions, getFunctions} from 'firebase/functions';
 import {v4 as createUuid} from 'uuid';
 import {FUNCTIONS_REGION} from '../../domain/api/callables';
 import type {FirebaseConfig} from '../../ports/FirebaseConfig';
 import type {SecretStore} from '../../ports/SecretStore';
+
+/**
+ * `getFunctions` takes a region or a URL, and tells them apart by whether `new URL` throws. React
+ * Native's `URL` never throws, so a region would be mistaken for an empty URL.
+ */
+function getFunctionsUrl(projectId: string, emulators: FirebaseConfig['emulators']): string {
+  return emulators
+    ? `http://${emulators.host}:${emulators.functionsPort}/${projectId}/${FUNCTIONS_REGION}`
+    : `https://${FUNCTIONS_REGION}-${projectId}.cloudfunctions.net`;
+}
 
 /** One Firebase app. Its name is unique, so that several can exist in one process. */
 export class FirebaseInstance {
@@ -29,12 +39,11 @@ export class FirebaseInstance {
     this.firestore = initializeFirestore(this.app, {
       experimentalForceLongPolling: forceLongPolling,
     });
-    this.functions = getFunctions(this.app, FUNCTIONS_REGION);
+    this.functions = getFunctions(this.app, getFunctionsUrl(options.projectId, emulators));
     if (emulators) {
-      const {host, authPort, firestorePort, functionsPort} = emulators;
+      const {host, authPort, firestorePort} = emulators;
       connectAuthEmulator(this.auth, `http://${host}:${authPort}`, {disableWarnings: true});
       connectFirestoreEmulator(this.firestore, host, firestorePort);
-      connectFunctionsEmulator(this.functions, host, functionsPort);
     }
   }
 
