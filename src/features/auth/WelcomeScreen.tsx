@@ -4,7 +4,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useAccountRequest} from '../../services/account/useAccountRequest';
+import {type AccountRequest, useAccountRequest} from '../../services/account/useAccountRequest';
 import {useServices} from '../../services/ServicesContext';
 import {Entrance} from '../../shared/animations/Entrance';
 import {AppText} from '../../shared/components/AppText';
@@ -19,11 +19,11 @@ import {SPACING} from '../../shared/theme/metrics';
 import {useCompactLayout} from '../../shared/theme/useCompactLayout';
 import {BrandWave} from './BrandWave';
 
-function SignInActions(): ReactElement {
+function SignInActions({request}: {request: AccountRequest}): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {account} = useServices();
-  const {isPending, failure, run} = useAccountRequest();
+  const {isPending, failure, run} = request;
   return (
     <View style={styles.actions}>
       {failure && (
@@ -42,7 +42,6 @@ function SignInActions(): ReactElement {
       <Button
         label={t('auth.welcome.transfer')}
         variant="link"
-        isDisabled={isPending}
         onPress={() => navigation.navigate('TransferIn')}
       />
     </View>
@@ -52,11 +51,13 @@ function SignInActions(): ReactElement {
 export function WelcomeScreen(): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const request = useAccountRequest();
+  const actions = <SignInActions request={request} />;
   // With large text, a fixed footer would leave no room for the notice.
   const isCompact = useCompactLayout();
   return (
     <View style={styles.fill}>
-      <Screen footer={!isCompact && <SignInActions />}>
+      <Screen footer={!isCompact && actions}>
         <View style={styles.links}>
           <Chip
             icon={ShieldCheck}
@@ -68,7 +69,11 @@ export function WelcomeScreen(): ReactElement {
         </View>
         <Entrance index={0} style={styles.brand}>
           <Logo size={96} />
-          <AppText role="heading" variant="display" isCentered style={styles.appName}>
+          <AppText
+            role="heading"
+            variant={isCompact ? 'figure' : 'display'}
+            isCentered
+            style={styles.appName}>
             {t('common.appName')}
           </AppText>
           <AppText variant="heading" tone="primary" isCentered>
@@ -81,7 +86,7 @@ export function WelcomeScreen(): ReactElement {
         <Entrance index={1}>
           <SafetyNotice />
         </Entrance>
-        {isCompact && <SignInActions />}
+        {isCompact && actions}
       </Screen>
       <BrandWave />
     </View>

@@ -9,7 +9,6 @@ import {useStore} from 'zustand';
 import {PHONE_FIELD_NAMES} from '../../services/account/profileStore';
 import {useServices} from '../../services/ServicesContext';
 import {Card} from '../../shared/components/Card';
-import {IconBadge} from '../../shared/components/IconBadge';
 import {ListCard, ListRow} from '../../shared/components/ListRow';
 
 const PHONE_ICONS = {insurerPhone: Shield, agentPhone: Briefcase, roadServicePhone: Truck};
@@ -24,7 +23,7 @@ export function ProfileSection(): ReactElement {
   return (
     <>
       <ListCard
-        leading={<IconBadge icon={User} size={52} />}
+        icon={User}
         title={profile.displayName}
         caption={t(
           isWaitingForConnection ? 'settings.profile.pending' : 'settings.profile.caption',

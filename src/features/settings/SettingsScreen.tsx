@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Screen} from '../../shared/components/Screen';
 import {AboutSection} from './AboutSection';
 import {AccountSection} from './AccountSection';
+import {AlertsSection} from './AlertsSection';
 import {ClipsSection} from './ClipsSection';
 import {DisplaySection} from './DisplaySection';
 import {DrivingSection} from './DrivingSection';
@@ -15,6 +16,7 @@ export function SettingsScreen(): ReactElement {
     <Screen title={t('common.tabs.settings')}>
       <ProfileSection />
       <DrivingSection />
+      <AlertsSection />
       <FamilySection />
       <ClipsSection />
       <DisplaySection />

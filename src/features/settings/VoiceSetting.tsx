@@ -78,7 +78,7 @@ export function VoiceSetting(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  setting: {gap: SPACING.xs},
+  setting: {gap: SPACING.sm},
   header: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between'},
   slider: {height: TOUCH_TARGET},
 });

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {classifyRequestFailure, type RequestFailure} from './requestFailure';
 
-interface AccountRequest {
+export interface AccountRequest {
   isPending: boolean;
   /** The failure of the latest request. */
   failure: RequestFailure | null;

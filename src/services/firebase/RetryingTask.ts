@@ -4,7 +4,7 @@ import {combineSubscriptions} from '../combineSubscriptions';
 import type {CoreServices, Startable} from '../CoreServices';
 import {isConnectionError, isPermissionDenied} from './connectionErrors';
 
-const FIRST_RETRY_DELAY_MS = 2_000;
+export const FIRST_RETRY_DELAY_MS = 2_000;
 export const MAX_RETRY_DELAY_MS = 5 * MINUTE_MS;
 
 /** Doubles with each failure. The jitter spreads the retries of many phones after an outage. */

@@ -1,4 +1,4 @@
-import {FirebaseError} from 'firebase/app';
+import {z} from 'zod';
 
 /** The request was not sent, or its outcome is unknown. */
 export class ConnectionError extends Error {
@@ -17,15 +17,19 @@ const CONNECTION_ERROR_CODES = [
   'unavailable',
 ];
 
+const codedErrorSchema = z.object({code: z.string()});
+
+/** Not `instanceof FirebaseError`: a bundle can hold both the ESM and the CommonJS class. */
+function getErrorCode(error: unknown): string {
+  return codedErrorSchema.safeParse(error).data?.code ?? '';
+}
+
 /** Whether the same request can succeed later. */
 export function isConnectionError(error: unknown): boolean {
-  return (
-    error instanceof ConnectionError ||
-    (error instanceof FirebaseError && CONNECTION_ERROR_CODES.includes(error.code))
-  );
+  return error instanceof ConnectionError || CONNECTION_ERROR_CODES.includes(getErrorCode(error));
 }
 
 /** Whether a Firestore rule refused the request. */
 export function isPermissionDenied(error: unknown): boolean {
-  return error instanceof FirebaseError && error.code === 'permission-denied';
+  return getErrorCode(error) === 'permission-denied';
 }

@@ -1,5 +1,9 @@
+import {setLogLevel} from 'firebase/firestore';
 import {createFakeDevice} from '../../../dev/fakes/createFakeDevice';
 import {NetworkProxy} from './NetworkProxy';
+
+// Firestore logs each stream that an outage or a refusal ends.
+setLogLevel('silent');
 
 const openProxies: NetworkProxy[] = [];
 

@@ -42,7 +42,7 @@ export const en = {
     error: {
       required: 'Enter your name.',
       tooLong: 'Use {{maxLength}} characters or fewer.',
-      invalidPhoneNumber: 'Enter one phone number in digits, such as 098-000-0000.',
+      invalidPhoneNumber: 'Enter one phone number, in digits only.',
     },
   },
   transferIn: {
@@ -145,7 +145,7 @@ export const ja: Translation<typeof en> = {
     error: {
       required: 'お名前を入力してください。',
       tooLong: '{{maxLength}}文字以内で入力してください。',
-      invalidPhoneNumber: '電話番号を1つ、数字で入力してください（例：098-000-0000）。',
+      invalidPhoneNumber: '電話番号を1つ、数字で入力してください。',
     },
   },
   transferIn: {
@@ -171,7 +171,7 @@ export const ja: Translation<typeof en> = {
     },
   },
   transferScope: {
-    title: '引き継げるもの',
+    title: '引き継ぎの範囲',
     moves: 'お名前、電話番号、家族とのつながり、トロフィー、共有した結果を引き継げます。',
     stays: '走った道のり、動画、目的地、共有していない結果は引き継げず、前のスマホに残ります。',
   },

@@ -10,8 +10,12 @@ export const en = {
   driving: {
     title: 'Driving',
     defaultMode: 'Default mode',
+    defaultModeCaption:
+      'Pocket scores a drive with the phone put away. Dashcam also records video from a mount.',
+    alertsTitle: 'Voice alerts',
     spotAlerts: 'Accident-spot alerts',
-    spotListDate: 'List of {{date}}',
+    spotListYear: 'Police data up to {{year}}',
+    spotListDate: 'Police data up to {{year}}, updated {{date}}',
     volume: 'Voice volume',
     volumePercent: '{{percent}}%',
     testVoice: 'Test the voice',
@@ -42,7 +46,7 @@ export const en = {
     title: 'Display',
     language: 'Language',
     theme: 'Theme',
-    systemLanguage: 'Phone’s language',
+    systemLanguage: 'System',
     themes: {system: 'Automatic', light: 'Light', dark: 'Dark'},
   },
   about: {
@@ -154,8 +158,12 @@ export const ja: Translation<typeof en> = {
   driving: {
     title: '運転',
     defaultMode: 'いつも使う記録方法',
-    spotAlerts: '事故多発地点のお知らせ',
-    spotListDate: '{{date}}時点の情報',
+    defaultModeCaption:
+      'ポケットは、スマホをしまったまま採点します。ドラレコは、車に固定して録画もします。',
+    alertsTitle: '音声のお知らせ',
+    spotAlerts: '事故多発地点',
+    spotListYear: '{{year}}年までの事故データ',
+    spotListDate: '{{year}}年までの事故データ（{{date}}更新）',
     volume: '音声の大きさ',
     volumePercent: '{{percent}}%',
     testVoice: '音声を試す',
@@ -174,7 +182,7 @@ export const ja: Translation<typeof en> = {
     title: 'ドラレコの動画',
     retention: '自動で保存した動画を残す期間',
     retentionCaption: '自分で保存した動画と、衝撃を検知した動画は消えません。',
-    days: '{{days}}日間',
+    days: '{{days}}日',
     unlimited: '無期限',
     storage: '使用中の容量',
     storageValue: '{{size}} · {{clipCount}}本（最大{{maxClipCount}}本）',
@@ -202,7 +210,7 @@ export const ja: Translation<typeof en> = {
   permissions: {
     title: 'アプリへの許可',
     summary: '{{totalCount}}件中{{grantedCount}}件を許可しています',
-    intro: 'ご家族を見守るだけなら、必要なのは通知だけです。',
+    intro: '見守るだけの方は、通知だけで十分です。',
     location: {
       name: '位置情報',
       purpose: '速度と距離を測ります。許可しないと、運転の記録を始められません。',
@@ -215,7 +223,7 @@ export const ja: Translation<typeof en> = {
     },
     notifications: {
       name: '通知',
-      purpose: 'ご家族が結果を共有したときにお知らせします。',
+      purpose: 'ご家族からの結果をお知らせします。',
       allow: '通知を許可する',
     },
     status: {
