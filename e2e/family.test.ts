@@ -13,9 +13,9 @@ afterAll(() => browser?.close());
 
 async function openSignedInPhone(displayName: string) {
   const phone = await browser.openPhone();
-  await phone.run(async (preview, name) => {
+  await phone.run((preview, name) => {
     preview.device.permissionGateway.grantAll();
-    await preview.signUp(name);
+    return preview.signUp(name);
   }, displayName);
   await openFamilyTab(phone);
   return phone;
@@ -37,18 +37,18 @@ it(
     await driver.press('Home', 'tab');
     await driver.press('Start Drive');
     await driver.waitForText('Stop');
-    await driver.run(async preview => {
+    await driver.run(preview => {
       preview.timeScale = 0;
-      await preview.simulator.runDrive({distanceKm: 5, events: ['hardBrake', 'hardBrake']});
-      preview.timeScale = 1;
+      return preview.simulator.runDrive({distanceKm: 5, events: ['hardBrake', 'hardBrake']});
     });
+    await driver.run(preview => (preview.timeScale = 1));
     await driver.press('Stop');
     await driver.waitForText('First Drive');
     await driver.press('Done');
 
     await watcher.page.waitForFunction('window.phone.device.notifier.displayed.length > 0');
     const title = await watcher.run(({device: {notifier}}) => {
-      const [notification] = notifier.displayed;
+      const notification = notifier.displayed[0];
       notifier.press(notification);
       return notification.title;
     });

@@ -14,7 +14,7 @@ export const trophyDriveSchema = z.object({
   score: scoreSchema.nullable(),
   scoredDistanceKm: distanceKmSchema,
 });
-type TrophyDrive = z.infer<typeof trophyDriveSchema>;
+export type TrophyDrive = z.infer<typeof trophyDriveSchema>;
 
 /** The document `users/{uid}/trophies/{code}`. `earnedAt` is the drive's `endedAt`. */
 export const earnedTrophySchema = z.object({

@@ -19,7 +19,10 @@ export function TrophyCard({code, earnedAt, current, target}: TrophyStatus): Rea
   const palette = usePalette();
   const name = t(`trophies.${code}.name`);
   const criteria = t(`trophies.${code}.criteria`);
-  const progress = t(`trophies.${code}.progress`, {current, target});
+  const progress =
+    code === 'perfect100' && current === 0
+      ? t('trophies.noScore')
+      : t(`trophies.${code}.progress`, {current, target});
   const date = earnedAt === null ? null : formatFullDate(earnedAt);
   const state =
     date === null ? `${t('trophies.locked')}, ${progress}` : t('trophies.earnedOn', {date});

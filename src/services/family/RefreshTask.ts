@@ -3,7 +3,7 @@ import type {CoreServices} from '../CoreServices';
 import {RetryingTask} from '../firebase/RetryingTask';
 import type {ReadonlyStore} from '../storage/persistedStore';
 
-export type RefreshStatus = 'loading' | 'loaded' | 'failed';
+type RefreshStatus = 'loading' | 'loaded' | 'failed';
 
 export type RefreshCore = Pick<CoreServices, 'clock' | 'connectivity' | 'lifecycle'>;
 

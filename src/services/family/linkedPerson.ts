@@ -2,7 +2,7 @@ import {Timestamp} from 'firebase/firestore';
 import {z} from 'zod';
 import {familyLinkSchema} from '../../domain/family/familyLink';
 
-export type FamilyRole = 'driver' | 'watcher';
+type FamilyRole = 'driver' | 'watcher';
 
 /** The other party of a family link. */
 export const linkedPersonSchema = z.object({

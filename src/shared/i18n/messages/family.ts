@@ -92,7 +92,7 @@ export const en = {
     familyFull: 'A driver can have at most 5 people watching. One must be unlinked first.',
     rateLimited: 'There were too many attempts. Try again in an hour.',
     profileRequired: 'Your name is still being saved. Try again in a moment.',
-    unreachable: 'Could not connect. Check the connection and try again.',
+    unreachable: 'Check your internet connection and try again.',
   },
   driver: {
     latestDrive: 'Latest drive',

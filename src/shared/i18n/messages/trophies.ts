@@ -7,6 +7,7 @@ export const en = {
   newTrophy: 'New trophy',
   earnedOn: 'Earned on {{date}}',
   locked: 'Not earned yet',
+  noScore: 'No score yet',
   note: 'Every drive counts, shared or not. Deleting a drive does not take a trophy away.',
   firstDrive: {
     name: 'First Drive',
@@ -36,16 +37,17 @@ export const en = {
 
 export const ja: Translation<typeof en> = {
   title: 'トロフィー',
-  earnedCount: '{{totalCount}}個のうち{{earnedCount}}個を獲得',
+  earnedCount: '獲得 {{earnedCount}} / {{totalCount}}',
   allEarned: 'すべて獲得しました。これからも安全運転で。',
   newTrophy: 'トロフィーを獲得',
   earnedOn: '{{date}}に獲得',
   locked: 'まだ獲得していません',
+  noScore: '点数はまだなし',
   note: '家族に共有しなかった運転も数えます。運転の記録を削除しても、トロフィーはなくなりません。',
   firstDrive: {
     name: 'はじめの一歩',
     criteria: '運転を1回記録する',
-    progress: 'まだ0回',
+    progress: '0 / 1回',
     next: 'まずは運転を1回記録しましょう',
   },
   perfect100: {
