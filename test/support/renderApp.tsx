@@ -13,7 +13,7 @@ afterEach(() => {
   runningProcesses.clear();
 });
 
-/** Launches the real `App` on `device`. Each call returns its own queries, so phones can coexist. */
+/** Launches the real `App` on `device`. For two phones at once, use `renderPhones`. */
 export async function renderApp(device = createFakeDevice()) {
   const appProcess = new AppProcess(device);
   runningProcesses.add(appProcess);

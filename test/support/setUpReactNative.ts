@@ -15,7 +15,7 @@ configure({asyncUtilTimeout: 20_000});
 
 /** The tab bar and the modal animate on real timers, and the modal uses a deprecated API. */
 const LIBRARY_NOISE_PATTERN =
-  /^An update to (Animated\(View\)|BottomTabView|ReactNativeModal|withAnimatable\(View\)) inside|^InteractionManager has been deprecated/;
+  /^An update to (Animated\(View\)|BottomTabView|PreventRemoveProvider|ToastHost|ReactNativeModal|withAnimatable\(View\)) inside|^InteractionManager has been deprecated/;
 
 for (const level of ['warn', 'error'] as const) {
   const log = console[level];
