@@ -5,6 +5,8 @@ import {gunzipSync} from 'node:zlib';
 
 const DECIMAL_NUMBER_PATTERN = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i;
 
+const FIRST_DELIMITER_PATTERN = /\S *([,;\t])/;
+
 /** One data line of a CSV file. Its errors name the file, the line and the value. */
 export class CsvRow {
   constructor(
@@ -56,8 +58,10 @@ function findCsvFile(directory: string, tableName: string): string {
 function parseLines(filePath: string): ParsedLine[] {
   const lines: ParsedLine[] = [];
   try {
-    const bytes = readFileSync(filePath);
-    parse(filePath.endsWith('.gz') ? gunzipSync(bytes) : bytes, {
+    const storedBytes = readFileSync(filePath);
+    const bytes = filePath.endsWith('.gz') ? gunzipSync(storedBytes) : storedBytes;
+    parse(bytes, {
+      delimiter: FIRST_DELIMITER_PATTERN.exec(bytes.toString('latin1'))?.[1],
       bom: true,
       trim: true,
       record_delimiter: ['\r\n', '\n', '\r'],
@@ -84,7 +88,7 @@ function indexColumns(
     if (names.filter(name => name === column).length !== 1) {
       throw new Error(
         `${filePath}, line ${lineNumber}: the header is "${cells.join(',')}"; ` +
-          `expected comma-separated names with one ${column} column`,
+          `expected one ${column} column`,
       );
     }
   }

@@ -45,6 +45,8 @@ it.each([
   ['CRLF line ends', MOTION_CSV.replaceAll('\n', '\r\n')],
   ['blank lines and empty rows', `\n${MOTION_CSV.replaceAll('\n', '\n\n,,,\n')}`],
   ['padding', MOTION_CSV.replaceAll(',', ' , ')],
+  ['semicolons', MOTION_CSV.replaceAll(',', ';')],
+  ['tabs', MOTION_CSV.replaceAll(',', '\t')],
   ['quoted values', MOTION_CSV.replace(/[^,\n]+/g, '"$&"')],
   ['an upper-case header', MOTION_CSV.toUpperCase()],
   ['empty gyroscope columns', `${MOTION_HEADER},gyro_x\n0,0.1,-0.2,9.8,\n20,0.3,0,9.7,\n`],

@@ -20,6 +20,7 @@ const MAX_CHANGE_G = 0.35;
 const PRIOR_PENALTY = 1e-6;
 /** A candidate is plausible while its error, in g², is within this margin of the best. */
 const PLAUSIBLE_ERROR_MARGIN = 0.02;
+const MAX_KNOWN_SPREAD_MS = 500;
 
 interface Candidate {
   latencyMs: number;
@@ -82,6 +83,10 @@ export class GpsLatencyEstimator {
   private blockEndMs = -Infinity;
 
   constructor(private readonly buffer: AccelerationBuffer) {}
+
+  get isKnown(): boolean {
+    return this.maxPlausibleLatencyMs - this.latencyMs <= MAX_KNOWN_SPREAD_MS;
+  }
 
   /** Takes in the intervals that are new and whose samples have arrived. */
   update(intervals: readonly GpsInterval[]): void {

@@ -33,7 +33,7 @@ export class MotionAnalyzer {
   private readonly buffer = new AccelerationBuffer();
   private readonly track = new GpsTrack();
   private readonly latency = new GpsLatencyEstimator(this.buffer);
-  private readonly orientation = new OrientationTracker(this.buffer);
+  private readonly orientation = new OrientationTracker(this.buffer, this.latency);
   private readonly maneuvers: ManeuverDetector;
   private readonly impacts: ImpactDetector;
   private recentMean: Vector = ZERO_VECTOR;
@@ -119,14 +119,20 @@ export class MotionAnalyzer {
   }
 
   private judgeSteps(untilMs: number): void {
-    const {track, latency} = this;
     for (; this.nextStepMs + STEP_MS <= untilMs; this.nextStepMs += STEP_MS) {
-      const steps = this.orientation.advance(this.nextStepMs, track.intervals, latency.latencyMs);
-      if (track.hasDrivenSince(this.nextStepMs - STEP_MS)) {
-        for (const step of steps) {
-          this.maneuvers.detect(step).forEach(maneuver => this.listener.onManeuver(maneuver));
-        }
-      }
+      this.judgeStep(this.nextStepMs);
+    }
+  }
+
+  /** The orientation is followed at rest too, but nothing counts unless the car is driving. */
+  private judgeStep(startMs: number): void {
+    const steps = this.orientation.advance(startMs, this.track.intervals);
+    if (!this.track.hasDrivenSince(startMs - STEP_MS)) {
+      this.orientation.discardUnalignedSteps();
+      return;
+    }
+    for (const step of steps) {
+      this.maneuvers.detect(step).forEach(maneuver => this.listener.onManeuver(maneuver));
     }
   }
 }

@@ -1,6 +1,7 @@
 import {SECOND_MS} from '../units';
 import {type AccelerationBuffer, BUFFER_DURATION_MS} from './AccelerationBuffer';
 import {ForwardAxisMemory} from './ForwardAxisMemory';
+import type {GpsLatencyEstimator} from './GpsLatencyEstimator';
 import type {GpsInterval} from './GpsTrack';
 import {type GravityEstimate, GravityEstimator} from './GravityEstimator';
 import {collectObservations, type Observation} from './observations';
@@ -44,7 +45,10 @@ export class OrientationTracker {
   /** Steps of a GPS outage that wait for the forward axis. */
   private unalignedSteps: UnalignedStep[] = [];
 
-  constructor(private readonly buffer: AccelerationBuffer) {}
+  constructor(
+    private readonly buffer: AccelerationBuffer,
+    private readonly latency: GpsLatencyEstimator,
+  ) {}
 
   /** Some seconds old. Null at first and after a move. */
   get latestGravity(): Vector | null {
@@ -57,32 +61,36 @@ export class OrientationTracker {
     this.handleMove(settledAtMs);
   }
 
+  /** Forgets the steps that wait for the forward axis. */
+  discardUnalignedSteps(): void {
+    this.unalignedSteps = [];
+  }
+
   /** Returns the steps that can now be judged, oldest first: usually the one at `startMs`. */
-  advance(startMs: number, intervals: readonly GpsInterval[], latencyMs: number): AlignedStep[] {
+  advance(startMs: number, intervals: readonly GpsInterval[]): AlignedStep[] {
     if (startMs < this.steadySinceMs) {
       return [];
     }
-    // Without a heading, GPS can show the forward axis, but would deny every turn.
-    const usableIntervals = this.axis.isAligned(this.mismatchG)
-      ? intervals.filter(interval => !interval.lacksHeading)
-      : intervals;
-    const centerMs = startMs + STEP_MS / 2;
-    const nearbyObservations = collectObservations(
-      this.buffer,
-      usableIntervals,
-      centerMs,
-      latencyMs,
-    );
-    const hasGps = coversStep(nearbyObservations, startMs);
-    const laterCount = nearbyObservations.filter(item => item.startMs >= startMs).length;
+    const observations = this.collectWindow(startMs, intervals);
+    const hasGps = coversStep(observations, startMs);
+    const laterCount = observations.filter(item => item.startMs >= startMs).length;
     if ((!hasGps || laterCount < MIN_SIDE_COUNT) && this.isTilting(startMs)) {
       return this.handleMove(startMs + TILT_SPAN_MS);
     }
     if (!hasGps) {
       return this.alignWithoutGps(startMs);
     }
-    const observations = nearbyObservations.filter(item => item.startMs >= this.steadySinceMs);
-    return coversStep(observations, startMs) ? this.alignWithGps(startMs, observations) : [];
+    const sinceMove = observations.filter(item => item.startMs >= this.steadySinceMs);
+    return coversStep(sinceMove, startMs) ? this.alignWithGps(startMs, sinceMove) : [];
+  }
+
+  private collectWindow(startMs: number, intervals: readonly GpsInterval[]): Observation[] {
+    // Without a heading, GPS can show the forward axis, but would deny every turn.
+    const usableIntervals = this.axis.isAligned(this.mismatchG)
+      ? intervals.filter(interval => !interval.lacksHeading)
+      : intervals;
+    const centerMs = startMs + STEP_MS / 2;
+    return collectObservations(this.buffer, usableIntervals, centerMs, this.latency.latencyMs);
   }
 
   private isTilting(startMs: number): boolean {
@@ -100,7 +108,10 @@ export class OrientationTracker {
     const moveMs =
       windowMismatchG < MIN_MOVE_MISMATCH_G
         ? null
-        : findMoveTime(windowFrame, observations, this.mismatchG);
+        : findMoveTime(windowFrame, observations, {
+            mismatchG: this.mismatchG,
+            isLatencyKnown: this.latency.isKnown,
+          });
     if (moveMs !== null || this.hasTilted(fit.mean.measured, windowFrame.gravity)) {
       return this.handleMove(moveMs ?? startMs);
     }
@@ -154,7 +165,7 @@ export class OrientationTracker {
     this.axis.weaken();
     this.gravity.restart();
     this.steadySinceMs = moveMs + SETTLING_MS;
-    this.unalignedSteps = [];
+    this.discardUnalignedSteps();
     return [];
   }
 }

@@ -28,11 +28,11 @@ const MIN_GPS_SHARE = 0.35;
 /** The excess that counts as agreement: some multiple of the usual mismatch, within bounds. */
 const TOLERANCE_PER_MISMATCH = 1.5;
 const MIN_TOLERANCE = 0.03;
-const MAX_TOLERANCE = 0.1;
+const MAX_TOLERANCE = 0.06;
 /** The car pitches and rolls, so the accelerometer also reads about this much too high. */
 const TOLERANCE_SHARE = 0.1;
 /** Smoothing spreads a sharp manoeuvre, so a moderate excess decides only marginal candidates. */
-const MAX_MODERATE_DOUBT_G = 0.045;
+const MAX_MODERATE_DOUBT_G = 0.03;
 /** An excess beyond this amount plus this share of what GPS saw is no effect of smoothing. */
 const GROSS_EXCESS = 0.2;
 const GROSS_EXCESS_SHARE = 0.7;

@@ -55,7 +55,7 @@ export function createFrame(gravity: Vector, evidence: AxisEvidence): VehicleFra
   return {forward, left: cross(up, forward), gravity};
 }
 
-type Measurement = Pick<Observation, 'measured' | 'forwardG' | 'leftG'>;
+export type Measurement = Pick<Observation, 'measured' | 'forwardG' | 'leftG'>;
 
 /** What remains of a measurement without the acceleration that GPS saw. */
 export function estimateGravity(frame: VehicleFrame, measurement: Measurement): Vector {

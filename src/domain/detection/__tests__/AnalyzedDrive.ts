@@ -8,7 +8,7 @@ import type {Fix, MotionSample} from '../../drive/sensorData';
 import type {Impact, Maneuver} from '../maneuver';
 import {MotionAnalyzer} from '../MotionAnalyzer';
 
-export const POCKET_ORIENTATION = {yawDeg: 130, pitchDeg: 65, rollDeg: -40};
+const POCKET_ORIENTATION = {yawDeg: 130, pitchDeg: 65, rollDeg: -40};
 export const BRAKE = {forwardG: -0.4, durationMs: 700};
 export const TURN = {leftG: 0.45, durationMs: 1000};
 

@@ -153,3 +153,16 @@ it('detects a brake just before a gap in the samples, and none inside it', () =>
 
   expect(drive.finish()).toEqual(['hardBrake']);
 });
+
+it('reports nothing for shaking before the first fix', () => {
+  const drive = new AnalyzedDrive({orientation: FLAT, speedKmh: 0});
+  drive.simulator.isGpsAvailable = false;
+  addOffset(drive, elapsedS => ({y: elapsedS > 15 && elapsedS < 16 ? 0.5 : 0, z: 0}));
+  drive.runFor(30_000);
+
+  drive.simulator.isGpsAvailable = true;
+  drive.simulator.setCruiseSpeed(40);
+  drive.warmUp();
+
+  expect(drive.finish()).toEqual([]);
+});

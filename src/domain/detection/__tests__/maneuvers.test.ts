@@ -70,6 +70,15 @@ it('counts nothing when a brake and a turn pass a threshold only in sum', () => 
   expect(drive.finish()).toEqual([]);
 });
 
+it('detects a long first turn before a GPS latency of 3 s is known', () => {
+  drive = new AnalyzedDrive({gpsLatencyMs: 3000, speedNoiseMps: 0.2});
+  drive.runFor(12_200);
+
+  drive.perform({...TURN, durationMs: 12_000});
+
+  expect(drive.finish()).toEqual(['sharpTurn']);
+});
+
 it('keeps the forward axis over ten minutes of straight road, for a brake in a tunnel', () => {
   drive.runFor(600_000);
   drive.simulator.isGpsAvailable = false;
