@@ -1,4 +1,6 @@
 import {act, waitFor} from '@testing-library/react-native';
+import {doc, getDoc} from 'firebase/firestore';
+import {getFamilyLinkPath} from '../../src/domain/api/paths';
 import {FIRST_RETRY_DELAY_MS} from '../../src/services/firebase/RetryingTask';
 import {REQUEST_TIMEOUT_MS} from '../../src/services/firebase/withDeadline';
 import {
@@ -10,6 +12,7 @@ import {
 } from '../support/account/accountFlows';
 import {createProxiedDevice} from '../support/account/createProxiedDevice';
 import {createSignedInDevice, renderApp, type RenderedApp} from '../support/renderApp';
+import {RemoteUser} from '../support/server/RemoteUser';
 
 async function openProfileForm(app?: RenderedApp) {
   const openedApp = app ?? (await renderApp(createSignedInDevice()));
@@ -109,6 +112,31 @@ describe('profile sync', () => {
 
     expect(await app.findByText(displayName)).toBeOnTheScreen();
     await waitForServerProfile(app.uid, {displayName});
+  });
+
+  test('passes a new display name on to a linked watcher', async () => {
+    const app = await renderSignedUpApp('Kazuko');
+    const watcher = await RemoteUser.signUp('Yumi');
+    const {code} = await act(() =>
+      app.getServices().firebase.callFunction('createInviteCode', {requestId: 'invite'}),
+    );
+    await act(() => watcher.call('redeemInviteCode', {code}));
+    const linkRef = doc(watcher.firestore, getFamilyLinkPath(app.uid, watcher.uid));
+
+    await saveField(await openProfileForm(app), 'Display name', 'Grandma');
+
+    await waitFor(async () => expect((await getDoc(linkRef)).get('driverName')).toBe('Grandma'), {
+      interval: 200,
+    });
+  });
+
+  test('restores an unreadable profile from the server', async () => {
+    const app = await renderSignedUpApp('Kazuko');
+    app.device.storage.set('profile', '{"displayName":');
+
+    const {profile} = (await app.restart()).getServices();
+
+    await waitFor(() => expect(profile.getState().displayName).toBe('Kazuko'));
   });
 
   test('sends an offline edit after a restart and a reconnection', async () => {

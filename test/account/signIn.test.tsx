@@ -133,6 +133,14 @@ describe('first sign-in', () => {
     expect(proxy.sentByteCount).toBe(0);
   });
 
+  test('is not needed for Emergency', async () => {
+    const app = await renderApp();
+
+    await app.press('Emergency');
+
+    expect(await app.findByRole('button', {name: /^119, /})).toBeEnabled();
+  });
+
   test('returns to the profile form after a restart', async () => {
     const app = await renderApp();
     await app.press('Agree and sign in');

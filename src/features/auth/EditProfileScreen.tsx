@@ -1,4 +1,4 @@
-import {type StaticScreenProps, useNavigation} from '@react-navigation/native';
+import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {PhoneFieldName} from '../../services/account/profileStore';
@@ -10,7 +10,9 @@ import {useToast} from '../../shared/dialog/useToast';
 import {ProfileFields} from './ProfileFields';
 import {useProfileForm} from './useProfileForm';
 
-type EditProfileScreenProps = StaticScreenProps<{focusField?: PhoneFieldName} | undefined>;
+interface EditProfileScreenProps {
+  route: {params?: {focusField?: PhoneFieldName}};
+}
 
 export function EditProfileScreen({route}: EditProfileScreenProps): ReactElement {
   const {t} = useTranslation();

@@ -22,15 +22,19 @@ type AccountCore = Pick<
   'clock' | 'connectivity' | 'firebaseConfig' | 'lifecycle' | 'secrets' | 'storage'
 >;
 
-/** Writes a pending edit. Without one it reads the profile, which reveals a moved account. */
-async function syncProfile({firebase, profile}: AccountServices): Promise<void> {
-  const state = profile.getState();
-  if (state.isSynced) {
-    await firebase.runRequest(({uid, firestore}) =>
-      getDocFromServer(doc(firestore, getProfilePath(uid))),
-    );
-    return;
+/** The read also reveals a moved account. */
+async function restoreProfileIfLost({firebase, profile}: AccountServices): Promise<void> {
+  const snapshot = await firebase.runRequest(({uid, firestore}) =>
+    getDocFromServer(doc(firestore, getProfilePath(uid))),
+  );
+  // An unreadable local record leaves the default state, which has no display name.
+  if (snapshot.exists() && profile.getState().displayName === '') {
+    profile.setSynced(profileSchema.parse(snapshot.data()));
   }
+}
+
+async function uploadProfile({firebase, profile}: AccountServices): Promise<void> {
+  const state = profile.getState();
   const fields = profileSchema.parse(state);
   await firebase.runRequest(({uid, firestore}) =>
     setDoc(doc(firestore, getProfilePath(uid)), fields),
@@ -41,7 +45,9 @@ async function syncProfile({firebase, profile}: AccountServices): Promise<void> 
 }
 
 function startProfileSync(core: AccountCore, services: AccountServices): Unsubscribe {
-  const task = new RetryingTask(core, () => syncProfile(services));
+  const task = new RetryingTask(core, () =>
+    services.profile.getState().isSynced ? restoreProfileIfLost(services) : uploadProfile(services),
+  );
   return combineSubscriptions(
     task.start(),
     services.profile.subscribe(({isSynced}) => !isSynced && task.request()),
