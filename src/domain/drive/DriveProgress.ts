@@ -62,9 +62,9 @@ export class DriveProgress {
     if (previous !== undefined) {
       // The ratio exceeds 1 when a gap is first noticed, which covers its first seconds too.
       const missingRatio = (missingMs - this.accountedMissingMs) / (fix.timestampMs - previous.at);
-      this.distanceM += distanceM;
       this.unscoredDistanceM += distanceM * missingRatio;
     }
+    this.distanceM += distanceM;
     this.accountedMissingMs = missingMs;
 
     const point = {lat: fix.lat, lng: fix.lng, at: Math.round(fix.timestampMs)};

@@ -1,5 +1,10 @@
 import {calculateDistanceM} from '../geo/coordinates';
-import {isReachable, isSpeedChangePossible, MAX_FIX_INTERVAL_MS} from '../location/fixQuality';
+import {
+  isReachable,
+  isSpeedChangePossible,
+  MAX_FIX_INTERVAL_MS,
+  MIN_TRACK_FIX_COUNT,
+} from '../location/fixQuality';
 import {clamp} from '../math';
 import {SECOND_MS} from '../units';
 import type {Fix} from './sensorData';
@@ -11,6 +16,7 @@ const MAX_INTEGRATION_INTERVAL_SEC = 10;
 const MAX_DRIFT_M = 50;
 /** The most by which the road through a gap is assumed to exceed the straight line. */
 const MAX_DETOUR_RATIO = 1.15;
+const MAX_CONFIRMATION_DELAY_SEC = 15;
 
 function getDurationSec(from: Fix, to: Fix): number {
   return (to.timestampMs - from.timestampMs) / SECOND_MS;
@@ -26,11 +32,12 @@ function integrateSpeedM(from: Fix, to: Fix): number {
 function measureDistanceM(from: Fix, to: Fix): number {
   const durationSec = getDurationSec(from, to);
   const integratedM = integrateSpeedM(from, to);
+  const straightM = calculateDistanceM(from, to);
   const isSpeedKnown =
     durationSec <= MAX_INTEGRATION_INTERVAL_SEC &&
+    integratedM <= straightM + MAX_DRIFT_M &&
     from.speedMps !== null &&
     isSpeedChangePossible(from.speedMps, to.speedMps ?? from.speedMps, durationSec);
-  const straightM = calculateDistanceM(from, to);
   if (isSpeedKnown) {
     return to.speedMps === null ? Math.min(integratedM, straightM) : integratedM;
   }
@@ -41,51 +48,68 @@ function measureDistanceM(from: Fix, to: Fix): number {
   return isDrift ? 0 : clamp(integratedM, straightM, straightM * MAX_DETOUR_RATIO);
 }
 
+/** The distance driven while the first positions were wrong, assuming a start from rest. */
+function estimateLeadInM(firstFix: Fix, firstConfirmedFix: Fix): number {
+  return getDurationSec(firstFix, firstConfirmedFix) <= MAX_CONFIRMATION_DELAY_SEC
+    ? integrateSpeedM({...firstFix, speedMps: 0}, firstConfirmedFix)
+    : 0;
+}
+
 function isContinuous(from: Fix, to: Fix): boolean {
   return to.timestampMs - from.timestampMs <= MAX_FIX_INTERVAL_MS && isReachable(from, to);
 }
 
+/** Sparse fixes cannot wait for `MIN_TRACK_FIX_COUNT`, or the distance would lag far behind. */
+function hasEnoughSupport(track: readonly Fix[]): boolean {
+  const durationSec = getDurationSec(track[0], track[track.length - 1]);
+  return track.length >= MIN_TRACK_FIX_COUNT || durationSec > MAX_CONFIRMATION_DELAY_SEC;
+}
+
 /**
- * Measures distance from precise fixes. The first fix, and a fix after a gap or a jump, counts
- * only when a later fix agrees with it.
+ * Measures distance from precise fixes. The first fixes, and those after a gap or a jump, count
+ * only when enough of them agree, because a receiver can repeat one wrong position.
  */
 export class Odometer {
   private last: Fix | null = null;
-  /** Newest first. */
-  private unconfirmed: Fix[] = [];
+  /** Sequences of fixes that agree with each other, the most recently extended first. */
+  private unconfirmedTracks: Fix[][] = [];
+  private firstFix: Fix | null = null;
 
   /** `onAdvance` gets each confirmed fix with the distance from the one before it. */
   constructor(private readonly onAdvance: (fix: Fix, distanceM: number) => void) {}
 
   addFix(fix: Fix): void {
-    const confirmed = this.unconfirmed.find(earlier => isReachable(earlier, fix));
-    if (confirmed !== undefined) {
-      this.advance(confirmed);
-    }
+    this.firstFix ??= fix;
     if (this.last !== null && isContinuous(this.last, fix)) {
       this.advance(fix);
-    } else {
-      this.unconfirmed.unshift(fix);
+      return;
+    }
+    const track =
+      this.unconfirmedTracks.find(fixes => isReachable(fixes[fixes.length - 1], fix)) ?? [];
+    track.push(fix);
+    this.unconfirmedTracks = [track, ...this.unconfirmedTracks.filter(fixes => fixes !== track)];
+    if (hasEnoughSupport(track)) {
+      track.forEach(trackFix => this.advance(trackFix));
     }
   }
 
-  /** At the end of a drive, counts an unconfirmed fix that the speeds around it account for. */
+  /** At the end of a drive, counts the unconfirmed fixes that a second fix or the speeds support. */
   flush(): void {
     const {last} = this;
-    const unconfirmed = this.unconfirmed.at(0);
-    if (last === null || unconfirmed === undefined) {
-      return;
-    }
-    const maxDistanceM = integrateSpeedM(last, unconfirmed) * MAX_DETOUR_RATIO;
-    if (calculateDistanceM(last, unconfirmed) <= maxDistanceM) {
-      this.advance(unconfirmed);
+    const track = this.unconfirmedTracks.at(0) ?? [];
+    const isSupportedBySpeed = (fix: Fix): boolean =>
+      last !== null &&
+      calculateDistanceM(last, fix) <= integrateSpeedM(last, fix) * MAX_DETOUR_RATIO;
+    if (track.length > 1 || track.some(isSupportedBySpeed)) {
+      track.forEach(fix => this.advance(fix));
     }
   }
 
   private advance(fix: Fix): void {
     const {last} = this;
-    this.unconfirmed = [];
-    const distanceM = last === null ? 0 : measureDistanceM(last, fix);
+    const distanceM =
+      last === null ? estimateLeadInM(this.firstFix ?? fix, fix) : measureDistanceM(last, fix);
+    this.unconfirmedTracks = [];
     // Without any speed, displacement accumulates until it exceeds drift.
     if (last?.speedMps === null && fix.speedMps === null && distanceM === 0) {
       return;

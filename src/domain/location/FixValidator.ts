@@ -1,12 +1,16 @@
 import type {Fix, RawFix} from '../drive/sensorData';
 import {SECOND_MS} from '../units';
-import {isPreciseFix, isReachable, MAX_FIX_INTERVAL_MS, removeVelocity} from './fixQuality';
+import {
+  isPreciseFix,
+  isReachable,
+  MAX_FIX_INTERVAL_MS,
+  MIN_TRACK_FIX_COUNT,
+  removeVelocity,
+} from './fixQuality';
 import {resolveVelocity} from './velocity';
 
 const MIN_FIX_INTERVAL_MS = 0.2 * SECOND_MS;
 const TRACK_LENGTH = 8;
-/** This many consecutive fixes that agree with each other outweigh any track. */
-const RELOCATION_FIX_COUNT = 5;
 
 /** The latest fixes that agree with each other. */
 class Track {
@@ -68,7 +72,7 @@ export class FixValidator {
       return null;
     }
     const fix = candidate.append(rawFix);
-    if (candidate.supportCount < Math.min(this.track.supportCount + 1, RELOCATION_FIX_COUNT)) {
+    if (candidate.supportCount < Math.min(this.track.supportCount + 1, MIN_TRACK_FIX_COUNT)) {
       this.candidate = candidate;
       return null;
     }

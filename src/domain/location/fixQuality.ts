@@ -4,6 +4,8 @@ import {SECOND_MS} from '../units';
 
 /** A longer interval between fixes is a gap in the track. */
 export const MAX_FIX_INTERVAL_MS = 5 * SECOND_MS;
+/** This many fixes that agree with each other are trusted, whatever came before them. */
+export const MIN_TRACK_FIX_COUNT = 5;
 
 const MAX_PRECISE_ACCURACY_M = 50;
 const ASSUMED_ACCURACY_M = 5;

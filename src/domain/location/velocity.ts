@@ -55,8 +55,7 @@ function isSteadyMovement(path: readonly Fix[]): boolean {
 function checkReportedVelocity(fix: RawFix, step: Step, previousMps: number | null): Velocity {
   const speedMps = fix.speedMps ?? 0;
   const isSpike =
-    previousMps !== null &&
-    !isSpeedChangePossible(previousMps, speedMps, step.durationSec) &&
+    (previousMps === null || !isSpeedChangePossible(previousMps, speedMps, step.durationSec)) &&
     !isSpeedChangePossible(step.speedMps, speedMps, step.durationSec);
   if (isSpike) {
     return UNKNOWN;

@@ -70,6 +70,23 @@ describe('distance, score and route', () => {
     async fault => expectCleanOutcome(await recordWithFaults(new Map([[0, fault]]))),
   );
 
+  it.each([
+    [['jumpWithoutSpeed', 'jumpWithoutSpeed']],
+    [['farJump', 'none', 'farJump']],
+    [['nearJump', 'nearJump', 'nearJump', 'nearJump']],
+    [['jumpWithoutSpeed', 'jumpWithoutSpeed', 'nullIsland', 'farJump', 'farJump']],
+    [['speedSpike', 'nullIsland', 'nullIsland', 'nullIsland', 'future']],
+  ])('are unchanged by first fixes with the faults %j', async faults =>
+    expectCleanOutcome(await recordWithFaults(new Map(faults.entries()))),
+  );
+
+  it('are unchanged by two equally wrong fixes after a gap', async () => {
+    const faults = [...Array(20).fill('nullIsland'), 'nearJump', 'nearJump'];
+    const indexedFaults = faults.map((fault, index) => [60 + index, fault] as const);
+
+    expectCleanOutcome(await recordWithFaults(new Map(indexedFaults)));
+  });
+
   it('are unchanged by bad fixes of any kind', async () => {
     const fault = fc.tuple(fc.nat(470), fc.constantFrom(...Object.keys(FAULTS)));
 
