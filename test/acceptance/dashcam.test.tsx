@@ -27,6 +27,19 @@ async function startDashcamDrive() {
   return {app, simulator, run};
 }
 
+async function pressStartWithProtectedClips(clipCount) {
+  const app = await renderApp(createSignedInDevice());
+  const {clips, settings} = app.getServices();
+  await act(async () => {
+    settings.update({hasAcceptedMountingNotice: true});
+    for (let index = 0; index < clipCount; index++) {
+      seedClip(app.device, clips, {trigger: 'manual', durationMs: 1000});
+    }
+  });
+  await pressStartInDashcamMode(app);
+  return app;
+}
+
 async function openClipsTab(app) {
   await app.press('Records', 'tab');
   await app.press(/^Clips/, 'tab');
@@ -193,16 +206,15 @@ describe('before a dashcam drive', () => {
     expect(await app.findByRole('button', {name: 'Save Clip'})).toBeOnTheScreen();
   });
 
+  it('warns at 50 protected clips that none can be saved, and still starts', async () => {
+    const app = await pressStartWithProtectedClips(50);
+    expect(await app.findByText('No more clips can be saved')).toBeOnTheScreen();
+    await app.press('Start anyway');
+    expect(await app.findByRole('button', {name: 'Save Clip'})).toBeOnTheScreen();
+  });
+
   it('warns from 45 protected clips and leads to the list', async () => {
-    const app = await renderApp(createSignedInDevice());
-    const {clips, settings} = app.getServices();
-    await act(async () => {
-      settings.update({hasAcceptedMountingNotice: true});
-      for (let index = 0; index < 45; index++) {
-        seedClip(app.device, clips, {trigger: 'manual', durationMs: 1000});
-      }
-    });
-    await pressStartInDashcamMode(app);
+    const app = await pressStartWithProtectedClips(45);
     expect(await app.findByText('The clip list is almost full')).toBeOnTheScreen();
     await app.press('Review clips');
     expect(await app.findByText('45 of 50 clips')).toBeOnTheScreen();
@@ -251,6 +263,14 @@ describe('the player', () => {
     await app.press('Delete');
     expect(await app.findByText('No clips yet')).toBeOnTheScreen();
     expect(app.device.files.contents.size).toBe(0);
+  });
+
+  it('says that a clip was deleted while it was open, and leads back to the list', async () => {
+    const app = await openSeededClip();
+    await act(() => app.getServices().clips.removeForSpace(0));
+    expect(app.getByText('This clip has been deleted')).toBeOnTheScreen();
+    await act(async () => void fireEvent.press(app.getByText('Back')));
+    expect(await app.findByText('No clips yet')).toBeOnTheScreen();
   });
 
   it('explains a video that cannot be played', async () => {

@@ -33,9 +33,9 @@ export function parseClipId(fileName: string): string | null {
   return /^clip-(.+)\.mp4$/.exec(fileName)?.[1] ?? null;
 }
 
-/** A protected clip is removed by the user alone. */
+/** A protected clip is removed by the user alone. What interrupted a drive may have been a crash. */
 export function isProtected({trigger}: Pick<ClipCause, 'trigger'>): boolean {
-  return trigger === 'manual' || trigger === 'impact';
+  return trigger !== 'auto';
 }
 
 export function calculateTotalBytes(clips: readonly Clip[]): number {

@@ -80,3 +80,8 @@ export function mergeTrigger(
   const changes = calculateChanges(request, cause, triggerMs);
   return changes === null ? request : {...request, ...changes, revision: request.revision + 1};
 }
+
+/** Has the effect of Save Clip: an `auto` clip becomes `manual`. */
+export function protectRequest(request: ClipRequest): ClipRequest {
+  return mergeTrigger(request, {...request.cause, trigger: 'manual'}, request.triggerMs);
+}

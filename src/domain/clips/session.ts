@@ -2,6 +2,7 @@ import {z} from 'zod';
 import {latLngSchema} from '../geo/coordinates';
 import {sum} from '../math';
 import {SECOND_MS} from '../units';
+import {isProtected, type Clip} from './clip';
 import {
   clipRequestSchema,
   createClipRequest,
@@ -9,6 +10,7 @@ import {
   getDueMs,
   isWritten,
   POST_TRIGGER_MS,
+  protectRequest,
   type ClipRequest,
 } from './clipRequest';
 import {MAX_POSTPONED_SEGMENT_MS, MAX_SEGMENT_MS} from './rotation';
@@ -96,32 +98,45 @@ export function isSessionComplete({isEnded, requests, segments}: Session): boole
   return isEnded && requests.every(isWritten) && segments.every(({endMs}) => endMs !== null);
 }
 
-/** Null when the session's requests already cover its last video. */
-function createLeftoverRequest(session: Session, clipId: string): ClipRequest | null {
-  const lastSegment = session.segments.at(-1);
-  if (session.isEnded || !lastSegment) {
-    return null;
+/** The clips that are protected, including those that are requested and not written yet. */
+export function countProtectedClips(sessions: readonly Session[], clips: readonly Clip[]): number {
+  const requestedIds = sessions
+    .flatMap(session => session.requests)
+    .filter(request => !isWritten(request) && isProtected(request.cause))
+    .map(request => request.clipId);
+  const savedIds = clips.filter(isProtected).map(clip => clip.id);
+  return new Set([...requestedIds, ...savedIds]).size;
+}
+
+/** Puts the last video into a protected clip: a request that covers it, or else a new one. */
+function requestLastVideo(session: Session): ClipRequest[] {
+  const {driveId, epochOffsetMs, lastPosition, requests, segments} = session;
+  const lastSegment = segments.at(-1);
+  if (!lastSegment) {
+    return requests;
   }
   const videoEndMs = lastSegment.endMs ?? lastSegment.startMs;
-  if (session.requests.some(request => request.endMs + MIN_LEFTOVER_MS > videoEndMs)) {
-    return null;
+  const coversVideoEnd = (request: ClipRequest): boolean =>
+    request.endMs + MIN_LEFTOVER_MS > videoEndMs;
+  if (requests.some(coversVideoEnd)) {
+    return requests.map(request => (coversVideoEnd(request) ? protectRequest(request) : request));
   }
   const cause = {
     trigger: 'interrupted',
     event: null,
-    triggeredAt: session.epochOffsetMs + videoEndMs,
-    position: session.lastPosition,
+    triggeredAt: epochOffsetMs + videoEndMs,
+    position: lastPosition,
   } as const;
-  return createClipRequest(clipId, cause, videoEndMs);
+  // With the drive's ID, a recovery that is repeated replaces its own clip.
+  return [...requests, createClipRequest(driveId, cause, videoEndMs)];
 }
 
-/** Ends a session that an earlier process left, and requests a clip of its last video. */
-export function recoverSession(session: Session, leftoverClipId: string): Session {
-  const leftoverRequest = createLeftoverRequest(session, leftoverClipId);
+/** Ends a session that an earlier process left. What ended that process may have been a crash. */
+export function recoverSession(session: Session, hasRoomForClip: boolean): Session {
   return {
     ...session,
     isEnded: true,
-    requests: leftoverRequest ? [...session.requests, leftoverRequest] : session.requests,
+    requests: !session.isEnded && hasRoomForClip ? requestLastVideo(session) : session.requests,
     // The length of an unfinished file is unknown until it is read.
     segments: session.segments.map(segment => ({
       ...segment,

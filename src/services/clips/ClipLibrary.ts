@@ -9,8 +9,6 @@ import {
 import type {CoreServices} from '../CoreServices';
 import {RecordList} from '../storage/RecordList';
 
-const LIST_NAME = 'clips';
-
 type ClipLibraryOptions = Pick<
   CoreServices,
   'clock' | 'files' | 'settings' | 'shareSheet' | 'storage'
@@ -25,7 +23,7 @@ export class ClipLibrary {
 
   constructor(private readonly options: ClipLibraryOptions) {
     this.records = new RecordList(options.storage, {
-      name: LIST_NAME,
+      name: 'clips',
       schema: clipSchema,
       getTime: clip => clip.triggeredAt,
     });
@@ -38,7 +36,7 @@ export class ClipLibrary {
 
   /** True also for an unreadable record, whose video must not be taken for an orphan. */
   hasRecord(clipId: string): boolean {
-    return this.options.storage.getString(`${LIST_NAME}/item/${clipId}`) !== undefined;
+    return this.records.has(clipId);
   }
 
   getPath(clipId: string): string {

@@ -1,8 +1,10 @@
 import {v4 as uuid} from 'uuid';
 import {Emitter} from '../../domain/Emitter';
-import {getClipFileName, parseClipId} from '../../domain/clips/clip';
+import {getClipFileName, isProtected, parseClipId, type Clip} from '../../domain/clips/clip';
 import {getDueMs, type ClipRequest} from '../../domain/clips/clipRequest';
+import {MAX_CLIP_COUNT} from '../../domain/clips/retention';
 import {
+  countProtectedClips,
   isSessionComplete,
   pruneSession,
   recoverSession,
@@ -34,7 +36,9 @@ export class ClipWriter implements Startable {
   start(): Unsubscribe {
     this.isRunning = true;
     for (const {driveId} of this.journal.list()) {
-      this.journal.update(driveId, session => recoverSession(session, uuid()));
+      const hasRoomForClip =
+        countProtectedClips(this.journal.list(), this.library.list()) < MAX_CLIP_COUNT;
+      this.journal.update(driveId, session => recoverSession(session, hasRoomForClip));
     }
     this.enqueue(() => this.ports.files.prepare());
     this.processSessions();
@@ -100,6 +104,11 @@ export class ClipWriter implements Startable {
 
   private async writeClip(session: Session, request: ClipRequest): Promise<void> {
     const {driveId} = session;
+    const irreplaceableClip = await this.findIrreplaceableClip(session, request);
+    if (irreplaceableClip) {
+      this.keepClip(driveId, request, irreplaceableClip);
+      return;
+    }
     const video = await assembleClip(this.ports.files, request, selectSegments(session, request));
     if (video && this.getSession(driveId)) {
       await (video.isSegment
@@ -117,6 +126,33 @@ export class ClipWriter implements Startable {
     if (request.writtenRevision === 0) {
       this.results.emit({driveId, isSaved: video !== null});
     }
+  }
+
+  /**
+   * The saved clip of `request`, if a segment of it is gone. After process death the journal can be
+   * older than the files, and the remaining segments would replace the clip with a worse one.
+   */
+  private async findIrreplaceableClip(
+    session: Session,
+    request: ClipRequest,
+  ): Promise<Clip | undefined> {
+    const fileNames = await this.ports.files.listFileNames();
+    const isSegmentGone = selectSegments(session, request).some(
+      ({fileName, isFinalized}) => isFinalized && !fileNames.includes(fileName),
+    );
+    return isSegmentGone && fileNames.includes(getClipFileName(request.clipId))
+      ? this.library.list().find(({id}) => id === request.clipId)
+      : undefined;
+  }
+
+  private keepClip(driveId: string, request: ClipRequest, clip: Clip): void {
+    if (!this.getSession(driveId)) {
+      return;
+    }
+    if (isProtected(request.cause) && !isProtected(clip)) {
+      this.library.protect(clip);
+    }
+    this.journal.updateRequest(driveId, request.clipId, {writtenRevision: request.revision});
   }
 
   private async storeRemuxedVideo(

@@ -1,16 +1,15 @@
 import {v4 as uuid} from 'uuid';
-import {isProtected, type ClipCause} from '../../domain/clips/clip';
+import type {ClipCause} from '../../domain/clips/clip';
 import {
   createClipRequest,
   getCooldownEndMs,
-  isWritten,
   mergeTrigger,
   PRE_TRIGGER_MS,
   type ClipRequest,
 } from '../../domain/clips/clipRequest';
 import {MAX_CLIP_COUNT} from '../../domain/clips/retention';
 import {calculateRotationMs} from '../../domain/clips/rotation';
-import {hasVideoSince, MAX_TRIGGER_DELAY_MS} from '../../domain/clips/session';
+import {countProtectedClips, hasVideoSince, MAX_TRIGGER_DELAY_MS} from '../../domain/clips/session';
 import type {LatLng} from '../../domain/geo/coordinates';
 import type {Clock} from '../../ports/Clock';
 import type {ClipLibrary} from './ClipLibrary';
@@ -60,7 +59,7 @@ export class DashcamDrive {
     if (!session || !(isCameraAvailable || hasVideoSince(session, triggerMs - PRE_TRIGGER_MS))) {
       return 'notSaved';
     }
-    if (this.countProtectedClips() >= MAX_CLIP_COUNT) {
+    if (countProtectedClips(this.journal.list(), this.library.list()) >= MAX_CLIP_COUNT) {
       return 'limitReached';
     }
     this.journal.update(this.id, ({requests}) => ({
@@ -85,20 +84,6 @@ export class DashcamDrive {
 
   private findCoolingRequest(timeMs: number): ClipRequest | undefined {
     return this.listRequests().find(request => timeMs < getCooldownEndMs(request));
-  }
-
-  /** Includes the clips that are requested and not written yet. */
-  private countProtectedClips(): number {
-    const requestedIds = this.journal
-      .list()
-      .flatMap(session => session.requests)
-      .filter(request => !isWritten(request) && isProtected(request.cause))
-      .map(request => request.clipId);
-    const savedIds = this.library
-      .list()
-      .filter(isProtected)
-      .map(clip => clip.id);
-    return new Set([...requestedIds, ...savedIds]).size;
   }
 
   private toMonotonicMs(at: number): number {

@@ -6,7 +6,7 @@ import {
 } from '../../domain/drive/drive';
 import type {KeyValueStorage} from '../../ports/KeyValueStorage';
 import {RecordList} from '../storage/RecordList';
-import {readRecord, writeRecord} from '../storage/records';
+import {eraseRecord, readRecord, writeRecord} from '../storage/records';
 
 const DETAIL_KEY_PREFIX = 'drives/detail/';
 
@@ -26,7 +26,7 @@ export class DriveRepository extends RecordList<Drive> {
   }
 
   override remove(driveId: string): void {
-    this.storage.remove(DETAIL_KEY_PREFIX + driveId);
+    eraseRecord(this.storage, DETAIL_KEY_PREFIX + driveId);
     super.remove(driveId);
     this.storage.trim();
   }

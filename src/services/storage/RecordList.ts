@@ -2,7 +2,7 @@ import type {ZodType} from 'zod';
 import {createStore} from 'zustand/vanilla';
 import type {KeyValueStorage} from '../../ports/KeyValueStorage';
 import {PagedIndex, type IndexEntry, type ListQuery} from './PagedIndex';
-import {readRecord, writeRecord} from './records';
+import {hasRecord, readRecord, writeRecord} from './records';
 
 interface RecordListOptions<Item> {
   /** The prefix of the list's storage keys. */
@@ -32,6 +32,11 @@ export class RecordList<Item extends {id: string}> {
     return readRecord(this.storage, this.keyPrefix + id, this.options.schema);
   }
 
+  /** True also for an unreadable item. */
+  has(id: string): boolean {
+    return hasRecord(this.storage, this.keyPrefix + id);
+  }
+
   count(): number {
     return this.index.countEntries();
   }
@@ -53,7 +58,7 @@ export class RecordList<Item extends {id: string}> {
     const writeItem = (): void => writeRecord(this.storage, this.keyPrefix + item.id, item);
     if (this.get(item.id) !== null) {
       writeItem();
-    } else if (this.storage.getString(this.keyPrefix + item.id) === undefined) {
+    } else if (!this.has(item.id)) {
       this.index.insert(this.toEntry(item), writeItem);
     } else {
       // The index may or may not list the unreadable item that this one replaces.

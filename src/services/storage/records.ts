@@ -9,10 +9,14 @@ function parseRecord<Value>(text: string, schema: ZodType<Value>): Value | null 
   }
 }
 
+function getCopyKey(key: string, copyIndex: number): string {
+  return `unreadable/${key}/${copyIndex}`;
+}
+
 /** Copies an unreadable value to `unreadable/<key>/<n>`, so that no later write destroys it. */
 function preserveUnreadableValue(storage: KeyValueStorage, key: string, text: string): void {
   for (let copyIndex = 0; ; copyIndex++) {
-    const copyKey = `unreadable/${key}/${copyIndex}`;
+    const copyKey = getCopyKey(key, copyIndex);
     const existingCopy = storage.getString(copyKey);
     if (existingCopy === text) {
       return;
@@ -43,6 +47,19 @@ export function readRecord<Value>(
     }
   }
   return value;
+}
+
+/** True also for an unreadable record. */
+export function hasRecord(storage: KeyValueStorage, key: string): boolean {
+  return storage.getString(key) !== undefined;
+}
+
+/** For a deletion by the user: it also removes the unreadable copies, which can hold positions. */
+export function eraseRecord(storage: KeyValueStorage, key: string): void {
+  for (let copyIndex = 0; hasRecord(storage, getCopyKey(key, copyIndex)); copyIndex++) {
+    storage.remove(getCopyKey(key, copyIndex));
+  }
+  storage.remove(key);
 }
 
 /** Throws when the storage refuses the write. */

@@ -30,12 +30,44 @@ describe('process death', () => {
     ]);
   });
 
-  it('adds no second clip of video that a saved clip shows', async () => {
+  it('protects a saved clip that shows the last video, and adds no second one', async () => {
     const harness = await driveUntil(50);
     await harness.brake();
     await harness.runFor(15);
     await harness.restart();
-    expect(harness.clips.list()).toMatchObject([{trigger: 'auto', durationMs: 30_000}]);
+    expect(harness.clips.list()).toMatchObject([{trigger: 'manual', durationMs: 30_000}]);
+  });
+
+  it('protects the pending clip of a hard brake, which may have ended in a crash', async () => {
+    const harness = await driveUntil(90);
+    await harness.brake();
+    await harness.restart();
+    expect(harness.clips.list()).toMatchObject([{trigger: 'manual', event: {id: 'event'}}]);
+  });
+
+  it('leaves a clip that low storage does not remove', async () => {
+    const harness = await driveUntil(50);
+    await harness.restart();
+    await harness.clips.removeForSpace(0);
+    expect(harness.clips.list()).toMatchObject([{trigger: 'interrupted'}]);
+  });
+
+  it('adds no clip to 50 protected ones', async () => {
+    const harness = await driveUntil(50);
+    for (let index = 0; index < 50; index++) {
+      harness.seedClip({trigger: 'manual', durationMs: 1000});
+    }
+    await harness.restart();
+    expect(harness.clips.list()).toHaveLength(50);
+  });
+
+  it('keeps a full clip whose request the journal could not mark as written', async () => {
+    const harness = await driveUntil(50);
+    harness.dashcam.saveClip();
+    harness.device.storage.shouldFailWrite = key => key === 'clips/sessions';
+    await harness.runFor(80);
+    await harness.restart();
+    expect((await harness.inspectVideo()).durationMs).toBe(30_000);
   });
 
   it('leaves no clip and no file when no segment was finished', async () => {
@@ -74,6 +106,20 @@ describe('a failed remux', () => {
     const harness = await saveWithFailingRemux();
     expect(harness.clips.list()).toMatchObject([{durationMs: 24_450, triggerOffsetMs: 8950}]);
     expect((await harness.inspectVideo()).durationMs).toBe(24_450);
+  });
+
+  it('keeps that segment when the process dies just after renaming it', async () => {
+    const harness = await driveUntil(50);
+    const {files} = harness.device;
+    const rename = files.rename.bind(files);
+    jest.spyOn(files, 'appendBase64').mockRejectedValueOnce(new Error('ENOSPC'));
+    jest
+      .spyOn(files, 'rename')
+      .mockImplementationOnce((...names) => new Promise(() => rename(...names)));
+    harness.dashcam.saveClip();
+    await harness.runFor(16);
+    await harness.restart();
+    expect(harness.clips.list()).toMatchObject([{durationMs: 24_450, triggerOffsetMs: 8950}]);
   });
 
   it('does not let a later impact overwrite that segment', async () => {
