@@ -26,6 +26,11 @@ export async function renderApp(device = createFakeDevice()) {
   const view = render(<View>{tree}</View>);
   await act(async () => {});
 
+  function kill() {
+    appProcess.kill();
+    view.unmount();
+  }
+
   return {
     ...view,
     device,
@@ -39,10 +44,10 @@ export async function renderApp(device = createFakeDevice()) {
       // The handler's promise is not awaited: it can be waiting for the answer to a sheet.
       await act(async () => void fireEvent.press(control));
     },
+    kill,
     /** Kills the process and launches a new one on the same device. */
     restart() {
-      appProcess.kill();
-      view.unmount();
+      kill();
       return renderApp(device);
     },
   };

@@ -1,5 +1,4 @@
 import {z} from 'zod';
-import type {Drive} from '../../domain/drive/drive';
 import type {KeyValueStorage} from '../../ports/KeyValueStorage';
 import type {Unsubscribe} from '../../ports/Unsubscribe';
 import type {ReadyAccount} from '../account/accountState';
@@ -31,7 +30,8 @@ function adoptAccount(
   if (formerAccount?.uid === account.uid && formerAccount.restoreId === account.restoreId) {
     return;
   }
-  if (formerAccount !== null) {
+  // The queues of the same account stay: they hold withdrawals and drives that the server lacks.
+  if (formerAccount !== null && formerAccount.uid !== account.uid) {
     [family, sharing, trophies].forEach(service => service.clearAccountData());
   }
   if (account.restoreId !== null) {
@@ -68,12 +68,6 @@ export function createFamilyServices(
   const trophies = new TrophyService(options);
   const services = {family, sharing, trophies};
 
-  function observeSavedDrives(handleDrive: (drive: Drive) => void): Unsubscribe {
-    return recorder.addObserver({
-      onDriveFinish: ({status, drive}) => status === 'done' && handleDrive(drive),
-    });
-  }
-
   return {
     ...services,
     start: () =>
@@ -81,8 +75,12 @@ export function createFamilyServices(
         account.runWhileReady(readyAccount =>
           startForAccount(core.storage, services, readyAccount),
         ),
-        observeSavedDrives(drive => trophies.recordDrive(drive)),
-        observeSavedDrives(({id}) => sharing.enqueueNewResult({resultType: 'drive', resultId: id})),
+        recorder.addObserver({
+          onBeforeSave: drive => trophies.recordDrive(drive),
+          onDriveFinish: ({status, drive}) =>
+            status === 'done' &&
+            sharing.enqueueNewResult({resultType: 'drive', resultId: drive.id}),
+        }),
       ),
   };
 }

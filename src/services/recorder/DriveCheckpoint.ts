@@ -7,7 +7,7 @@ import {
 } from '../../domain/drive/recording';
 import {simplifyRoute} from '../../domain/geo/polyline';
 import type {KeyValueStorage} from '../../ports/KeyValueStorage';
-import {readRecord, writeRecord} from '../storage/records';
+import {hasRecord, readRecord, writeRecord} from '../storage/records';
 
 const CHUNK_POINT_COUNT = 60;
 
@@ -17,7 +17,7 @@ function getChunkKey(chunkIndex: number): string {
 
 function listChunkKeys(storage: KeyValueStorage): string[] {
   const keys: string[] = [];
-  while (storage.getString(getChunkKey(keys.length)) !== undefined) {
+  while (hasRecord(storage, getChunkKey(keys.length))) {
     keys.push(getChunkKey(keys.length));
   }
   return keys;

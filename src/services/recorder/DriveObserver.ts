@@ -1,4 +1,4 @@
-import type {DriveMode, DriveOutcome, DrivingEvent} from '../../domain/drive/drive';
+import type {Drive, DriveMode, DriveOutcome, DrivingEvent} from '../../domain/drive/drive';
 import type {Fix} from '../../domain/drive/sensorData';
 import type {LatLng} from '../../domain/geo/coordinates';
 
@@ -17,6 +17,11 @@ export interface DriveObserver {
   onImpact?(impact: {at: number; position: LatLng | null; peakG: number}): void;
   /** Recording has ended. `onDriveFinish` follows at once, unless the save fails. */
   onDriveStop?(): void;
+  /**
+   * Precedes the saving of a drive that is long enough, for a write that must not be lost. Unlike
+   * the other callbacks, a throw fails the save. Each retry calls it again, so it must be idempotent.
+   */
+  onBeforeSave?(drive: Drive): void;
   /**
    * Follows the saving of the drive. After process death it is called at the next launch, without
    * `onDriveStart` and possibly for the second time, so it must be idempotent.

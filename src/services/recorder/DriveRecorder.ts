@@ -150,6 +150,7 @@ export class DriveRecorder implements Startable {
     const {drives, storage} = this.core;
     try {
       if (outcome.status === 'done' && drives.get(outcome.drive.id) === null) {
+        this.observers.notifyBeforeSave(outcome.drive);
         drives.saveWithDetail(outcome.drive, outcome.detail);
       }
     } catch (error) {

@@ -1,3 +1,4 @@
+import type {Drive} from '../../domain/drive/drive';
 import type {Unsubscribe} from '../../ports/Unsubscribe';
 import type {DriveObserver} from './DriveObserver';
 
@@ -6,7 +7,6 @@ type CallbackArguments = {
 };
 type Callbacks = {[Name in keyof CallbackArguments]?: (...args: CallbackArguments[Name]) => void};
 
-/** Calls observers so that one that throws affects neither the caller nor the others. */
 export class ObserverList {
   private readonly observers = new Set<Callbacks>();
 
@@ -17,6 +17,12 @@ export class ObserverList {
     };
   }
 
+  /** Stops at the first observer that throws, and lets its error through. */
+  notifyBeforeSave(drive: Drive): void {
+    this.observers.forEach(observer => observer.onBeforeSave?.(drive));
+  }
+
+  /** An observer that throws affects neither the caller nor the others. */
   notify<Name extends keyof CallbackArguments>(name: Name, ...args: CallbackArguments[Name]): void {
     for (const observer of this.observers) {
       try {

@@ -28,10 +28,6 @@ function saveSharedFlag<Result extends Shareable>(
   }
 }
 
-function clearSharedFlags<Result extends Shareable>(list: RecordList<Result>): void {
-  list.listNewest().forEach(({id}) => saveSharedFlag(list, id, false));
-}
-
 /** Drives and aptitude results behind one interface. */
 export class LocalResults {
   constructor(private readonly core: Pick<CoreServices, 'aptitudeResults' | 'drives'>) {}
@@ -58,9 +54,14 @@ export class LocalResults {
     }
   }
 
-  markAllPrivate(): void {
-    clearSharedFlags(this.core.drives);
-    clearSharedFlags(this.core.aptitudeResults);
+  /** Reads every result. */
+  listShared(): ResultRef[] {
+    const toRefs = (resultType: ResultType, results: Shareable[]): ResultRef[] =>
+      results.filter(({shared}) => shared).map(({id}) => ({resultType, resultId: id}));
+    return [
+      ...toRefs('drive', this.core.drives.listNewest()),
+      ...toRefs('aptitude', this.core.aptitudeResults.listNewest()),
+    ];
   }
 
   /** Saves the data of a server document. A result that the phone has keeps its details. */

@@ -5,8 +5,9 @@ import {combineSubscriptions} from '../combineSubscriptions';
 import type {CoreServices, Startable} from '../CoreServices';
 import {RetryingTask} from '../firebase/RetryingTask';
 import {createPersistedStore, type PersistedStore} from '../storage/persistedStore';
+import {hasRecord} from '../storage/records';
 import {LocalResults} from './LocalResults';
-import {restoreSharedResults} from './restoreSharedResults';
+import {listMismatchedResults, restoreSharedResults} from './reconciliation';
 import {getResultKey, type ResultRef} from './resultRef';
 import {ResultUpload} from './ResultUpload';
 import {UploadQueue} from './UploadQueue';
@@ -19,6 +20,7 @@ type SharingOptions = Pick<AccountServices, 'firebase' | 'profile'> &
     'aptitudeResults' | 'clock' | 'connectivity' | 'drives' | 'lifecycle' | 'storage'
   >;
 
+const RESTORE_KEY = 'sharing/restore';
 const restoreStateSchema = z.object({isPending: z.boolean()});
 
 /** The Share toggle of drives and aptitude results. A method that saves throws when that fails. */
@@ -33,8 +35,9 @@ export class SharingService implements Startable {
     const {storage} = options;
     this.queue = new UploadQueue(storage);
     this.results = new LocalResults(options);
-    this.restoreState = createPersistedStore(storage, 'sharing/restore', restoreStateSchema, {
-      isPending: false,
+    this.restoreState = createPersistedStore(storage, RESTORE_KEY, restoreStateSchema, {
+      // An unreadable record may have been pending, and a restore is safe to repeat.
+      isPending: hasRecord(storage, RESTORE_KEY),
     });
   }
 
@@ -45,7 +48,7 @@ export class SharingService implements Startable {
       this.scheduleUpload(ref, {isDelayed: mayExistOnServer});
     }
     return combineSubscriptions(
-      new RetryingTask(this.options, () => this.restoreIfPending()).start(),
+      new RetryingTask(this.options, () => this.reconcileIfPending()).start(),
       this.options.lifecycle.subscribe(isInForeground => {
         if (!isInForeground) {
           this.uploads?.forEach(({upload}) => upload.runNow());
@@ -113,7 +116,7 @@ export class SharingService implements Startable {
   /** Keeps what was meant for the former account's watchers from reaching the new one's. */
   clearAccountData(): void {
     this.queue.clear();
-    this.results.markAllPrivate();
+    this.results.listShared().forEach(ref => this.results.setShared(ref, false));
   }
 
   /** Makes the next `start` download the account's shared results. */
@@ -146,12 +149,17 @@ export class SharingService implements Startable {
     }
   }
 
-  private async restoreIfPending(): Promise<void> {
+  /** The restore goes first, since a result that is not restored yet would look deleted. */
+  private async reconcileIfPending(): Promise<void> {
+    const options = {firebase: this.options.firebase, queue: this.queue, results: this.results};
     if (this.restoreState.getState().isPending) {
-      const options = {firebase: this.options.firebase, queue: this.queue, results: this.results};
-      await restoreSharedResults(options, 'drive');
-      await restoreSharedResults(options, 'aptitude');
+      await restoreSharedResults(options);
       this.restoreState.update({isPending: false});
+    }
+    if (this.queue.isIncomplete) {
+      const refs = await listMismatchedResults(options);
+      this.queue.complete(refs);
+      refs.forEach(ref => this.scheduleUpload(ref, {isDelayed: false}));
     }
   }
 }

@@ -2,7 +2,10 @@ import {z} from 'zod';
 import type {KeyValueStorage} from '../../ports/KeyValueStorage';
 import type {Unsubscribe} from '../../ports/Unsubscribe';
 import {createPersistedStore, type PersistedStore} from '../storage/persistedStore';
+import {hasRecord} from '../storage/records';
 import {getResultKey, resultRefSchema, type ResultRef} from './resultRef';
+
+const STORAGE_KEY = 'sharing/queue';
 
 const queueEntrySchema = resultRefSchema.extend({
   /** False only when the server is known to have no copy. Set before each write is sent. */
@@ -12,7 +15,11 @@ const queueEntrySchema = resultRefSchema.extend({
 });
 type QueueEntry = z.infer<typeof queueEntrySchema>;
 
-const queueStateSchema = z.object({entries: z.record(z.string(), queueEntrySchema)});
+const queueStateSchema = z.object({
+  entries: z.record(z.string(), queueEntrySchema),
+  /** The stored queue was unreadable, and its entries have not been derived from the server yet. */
+  isIncomplete: z.boolean(),
+});
 
 /**
  * The results whose server copy may differ from their `shared` flag. An entry holds no action:
@@ -22,7 +29,14 @@ export class UploadQueue {
   private readonly store: PersistedStore<z.infer<typeof queueStateSchema>>;
 
   constructor(storage: KeyValueStorage) {
-    this.store = createPersistedStore(storage, 'sharing/queue', queueStateSchema, {entries: {}});
+    this.store = createPersistedStore(storage, STORAGE_KEY, queueStateSchema, {
+      entries: {},
+      isIncomplete: hasRecord(storage, STORAGE_KEY),
+    });
+  }
+
+  get isIncomplete(): boolean {
+    return this.store.getState().isIncomplete;
   }
 
   get(ref: ResultRef): QueueEntry | null {
@@ -42,8 +56,20 @@ export class UploadQueue {
     this.store.update({entries});
   }
 
+  /** Replaces the lost entries of an incomplete queue. */
+  complete(refs: readonly ResultRef[]): void {
+    const entries = refs.map(ref => [
+      getResultKey(ref),
+      {...ref, mayExistOnServer: true, isRefused: false},
+    ]);
+    this.store.update({
+      entries: {...this.store.getState().entries, ...Object.fromEntries(entries)},
+      isIncomplete: false,
+    });
+  }
+
   clear(): void {
-    this.store.update({entries: {}});
+    this.store.update({entries: {}, isIncomplete: false});
   }
 
   subscribe(listener: () => void): Unsubscribe {

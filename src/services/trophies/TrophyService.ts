@@ -19,6 +19,9 @@ import {
   type PersistedStore,
   type ReadonlyStore,
 } from '../storage/persistedStore';
+import {hasRecord} from '../storage/records';
+
+const STORAGE_KEY = 'trophies';
 
 type TrophyOptions = Pick<AccountServices, 'firebase'> &
   Pick<CoreServices, 'clock' | 'connectivity' | 'lifecycle' | 'storage'>;
@@ -61,9 +64,10 @@ export class TrophyService implements Startable {
   constructor(private readonly options: TrophyOptions) {
     this.queue = createPersistedStore(
       options.storage,
-      'trophies',
+      STORAGE_KEY,
       trophyQueueSchema,
-      createEmptyQueue(),
+      // The server's state replaces that of an unreadable record.
+      {...createEmptyQueue(), isRestorePending: hasRecord(options.storage, STORAGE_KEY)},
     );
     this.prediction = createStore(() => predictState(this.queue.getState()));
     this.store = this.prediction;
@@ -74,17 +78,19 @@ export class TrophyService implements Startable {
     return this.task.start();
   }
 
-  /** Ignores a repeat of the last drive, which the recorder reports again after process death. */
+  /** Ignores a repeat of the last drive, which the recorder reports again when it retries a save. */
   recordDrive(drive: TrophyDrive): void {
     const {lastDriveId, lastSequenceNumber, pendingDrives} = this.queue.getState();
-    if (drive.id === lastDriveId) {
+    const {data: trophyDrive} = trophyDriveSchema.safeParse(drive);
+    // The server would refuse a time or distance out of range, and with it every later drive.
+    if (drive.id === lastDriveId || trophyDrive === undefined) {
       return;
     }
     const sequenceNumber = lastSequenceNumber + 1;
     this.updateQueue({
       lastDriveId: drive.id,
       lastSequenceNumber: sequenceNumber,
-      pendingDrives: [...pendingDrives, {...trophyDriveSchema.parse(drive), sequenceNumber}],
+      pendingDrives: [...pendingDrives, {...trophyDrive, sequenceNumber}],
     });
     this.task.request();
   }

@@ -82,6 +82,7 @@ export class FamilyPhone {
   /** Saves a drive and reports it as the recorder does. */
   finishDrive(overrides: Partial<Drive> = {}) {
     const drive = createDriveFixture({startedAt: this.device.clock.now(), ...overrides});
+    this.process.observers.notifyBeforeSave(drive);
     this.services.drives.save(drive);
     this.process.observers.notify('onDriveFinish', {
       status: 'done',
