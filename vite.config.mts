@@ -41,8 +41,9 @@ export default defineConfig({
   resolve: {
     alias: {'react-native': 'react-native-web'},
     extensions: WEB_FIRST_EXTENSIONS,
-    // Firebase Auth has `getReactNativePersistence` only in its React Native build.
-    conditions: ['react-native', 'browser', 'module'],
+    // Firebase Auth has `getReactNativePersistence` only in its React Native build, which is
+    // CommonJS, so the other Firebase packages must be CommonJS too.
+    conditions: ['react-native', 'browser', 'require'],
     // With the default fields, moment's Japanese locale registers on a second copy of moment.
     mainFields: ['browser', 'module', 'main'],
   },

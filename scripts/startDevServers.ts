@@ -11,7 +11,11 @@ runCommand(async () => {
   const {result} = concurrently(
     [
       {name: 'metro', command: 'react-native start --host 127.0.0.1 --no-interactive'},
-      {name: 'preview', command: 'vite --clearScreen false'},
+      {
+        name: 'preview',
+        command: 'vite --clearScreen false',
+        env: {VITE_CONFIG_NATIVE_IGNORE_WARNING: 'true'},
+      },
     ],
     {killOthersOn: ['success', 'failure']},
   );
