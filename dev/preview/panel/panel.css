@@ -3,8 +3,8 @@ body {
   background: #dde3ee;
   color: #202124;
   font:
-    14px/1.4 system-ui,
-    Roboto,
+    14px/1.4 Roboto,
+    system-ui,
     sans-serif;
 }
 main {

@@ -77,6 +77,7 @@ export class PreviewPhone {
   /** Signs up as a test login with every permission. The driver gets a history. */
   async signInAsTestLogin(role: keyof typeof TEST_LOGIN_NAMES): Promise<void> {
     this.device.permissionGateway.grantAll();
+    await this.services.permissions.checkAll();
     await this.signUp(TEST_LOGIN_NAMES[role][this.device.device.language]);
     if (role === 'driver') {
       await this.addSampleHistory();
