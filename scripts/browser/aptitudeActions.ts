@@ -2,11 +2,11 @@ import type {Locator} from 'playwright-core';
 import {ROUND_COUNTS, SHAPES, type Shape, type TestName} from '../../src/domain/aptitude/rounds';
 import type {PhonePage} from './PhonePage';
 
-// These actions stop the phone's clock and advance it, so that reaction times are exact.
+// These actions stop the phone's clock and advance it, so that machine load does not cause timeouts.
 
 const COUNTDOWN_MS = 3000;
 const POLL_INTERVAL_MS = 100;
-const REACTION_MS = 700;
+const REACTION_MS = 600;
 
 type RoundKind = 'practice' | 'scored';
 

@@ -59,13 +59,10 @@ export function DigitRoundView({step, isPractice, dispatch}: DigitRoundViewProps
         {step.name === 'digitMoving' && (
           <MovingDigit round={step.round} onCrossed={reportCrossing} />
         )}
-        {(step.name === 'digitPrompt' || isRevealed) && (
-          <AppText
-            variant="timer"
-            color={isRevealed ? BRAND.onSolid : accent.fill}
-            allowFontScaling={false}
-            isCentered>
-            {isRevealed ? step.round.digit : '?'}
+        {/* The window stays empty until the answer: any symbol here would mask the digit. */}
+        {isRevealed && (
+          <AppText variant="timer" color={BRAND.onSolid} allowFontScaling={false} isCentered>
+            {step.round.digit}
           </AppText>
         )}
       </View>

@@ -4,16 +4,14 @@ import {StyleSheet, View} from 'react-native';
 import {TEST_NAMES, type TestName} from '../../domain/aptitude/rounds';
 import {AppText} from '../../shared/components/AppText';
 import {Card} from '../../shared/components/Card';
-import {RADIUS, SPACING} from '../../shared/theme/metrics';
-import type {Palette} from '../../shared/theme/palette';
-import {useStyles} from '../../shared/theme/ThemeContext';
+import {NumberBadge} from '../../shared/components/NumberBadge';
+import {SPACING} from '../../shared/theme/metrics';
 import {TestIllustration} from './TestIllustration';
 
 const STEP_KEYS = ['firstStep', 'secondStep', 'thirdStep'] as const;
 
 export function Instruction({test}: {test: TestName}): ReactElement {
   const {t} = useTranslation();
-  const styles = useStyles(createStyles);
   return (
     <>
       <TestIllustration test={test} />
@@ -28,11 +26,7 @@ export function Instruction({test}: {test: TestName}): ReactElement {
       <Card style={styles.steps}>
         {STEP_KEYS.map((stepKey, stepIndex) => (
           <View key={stepKey} style={styles.step}>
-            <View style={styles.number}>
-              <AppText variant="heading" tone="accent">
-                {stepIndex + 1}
-              </AppText>
-            </View>
+            <NumberBadge value={stepIndex + 1} tone="accent" />
             <AppText variant="heading" style={styles.stepText}>
               {t(`aptitude.${test}.${stepKey}`)}
             </AppText>
@@ -46,18 +40,9 @@ export function Instruction({test}: {test: TestName}): ReactElement {
   );
 }
 
-const createStyles = (palette: Palette) =>
-  StyleSheet.create({
-    headline: {gap: SPACING.xs, marginVertical: SPACING.sm},
-    steps: {gap: SPACING.lg},
-    step: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
-    number: {
-      minWidth: 40,
-      minHeight: 40,
-      alignItems: 'center',
-      justifyContent: 'center',
-      borderRadius: RADIUS.pill,
-      backgroundColor: palette.accent.tint,
-    },
-    stepText: {flex: 1, fontWeight: '400'},
-  });
+const styles = StyleSheet.create({
+  headline: {gap: SPACING.xs, marginVertical: SPACING.sm},
+  steps: {gap: SPACING.lg},
+  step: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
+  stepText: {flex: 1, fontWeight: '400'},
+});

@@ -5,7 +5,6 @@ import {clamp} from '../../domain/math';
 import {AppText} from '../../shared/components/AppText';
 import {LARGE_TOUCH_TARGET, SPACING, TOUCH_TARGET} from '../../shared/theme/metrics';
 import type {Tone} from '../../shared/theme/palette';
-import {useCompactLayout} from '../../shared/theme/useCompactLayout';
 import {AnswerKey} from './AnswerKey';
 
 /** Null is "I couldn't see it". */
@@ -26,7 +25,6 @@ interface KeypadProps {
 
 export function Keypad({isEnabled, getKeyTone, onEnter}: KeypadProps): ReactElement {
   const {t} = useTranslation();
-  const isCompact = useCompactLayout();
   const {width, height} = useWindowDimensions();
   const keypadWidth = Math.min(width - 2 * SPACING.lg, MAX_KEYPAD_WIDTH);
   const keyWidth = (keypadWidth - 2 * SPACING.sm) / 3;
@@ -35,7 +33,6 @@ export function Keypad({isEnabled, getKeyTone, onEnter}: KeypadProps): ReactElem
   function renderKey(digit: number | null): ReactElement {
     const label = digit === null ? t('aptitude.visual.notSeen') : String(digit);
     const tone = getKeyTone(digit);
-    const wordVariant = isCompact ? 'captionStrong' : 'heading';
     return (
       <AnswerKey
         key={label}
@@ -45,7 +42,7 @@ export function Keypad({isEnabled, getKeyTone, onEnter}: KeypadProps): ReactElem
         onPress={() => onEnter(digit)}
         style={[{minHeight}, digit === null ? styles.wideKey : {width: keyWidth}]}>
         <AppText
-          variant={digit === null ? wordVariant : 'figure'}
+          variant={digit === null ? 'heading' : 'figure'}
           isCentered
           style={!isEnabled && !tone && styles.inactive}>
           {label}

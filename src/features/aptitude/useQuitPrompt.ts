@@ -31,7 +31,7 @@ export function useQuitPrompt(state: CheckState): boolean {
         })
       : confirm({
           icon: Pause,
-          tone: 'accent',
+          tone: 'danger',
           title: t('aptitude.quit.title'),
           message: t('aptitude.quit.message'),
           confirmLabel: t('aptitude.quit.confirm'),
