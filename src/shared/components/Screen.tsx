@@ -1,5 +1,5 @@
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
-import {useContext, type ReactElement, type ReactNode} from 'react';
+import {useContext, useState, type ReactElement, type ReactNode} from 'react';
 import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {MAX_CONTENT_WIDTH, SPACING} from '../theme/metrics';
@@ -25,6 +25,10 @@ export function Screen({
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  // The footer has an edge only while content scrolls under it.
+  const footerEdgeColor = contentHeight > viewportHeight + 1 ? palette.border : 'transparent';
   const frameStyle = {
     backgroundColor: palette.background,
     paddingTop: insets.top,
@@ -38,13 +42,21 @@ export function Screen({
       <KeyboardAvoidingView behavior="padding" style={styles.column}>
         {title !== undefined && <ScreenHeader title={title} {...headerProps} />}
         {isScrollable ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+            onLayout={
+              footer ? event => setViewportHeight(event.nativeEvent.layout.height) : undefined
+            }
+            onContentSizeChange={footer ? (_, height) => setContentHeight(height) : undefined}>
             {children}
           </ScrollView>
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          <View style={[styles.footer, {borderColor: footerEdgeColor}]}>{footer}</View>
+        ) : null}
       </KeyboardAvoidingView>
     </View>
   );
@@ -54,5 +66,10 @@ const styles = StyleSheet.create({
   fill: {flex: 1},
   column: {flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center'},
   content: {flexGrow: 1, gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.xs},
-  footer: {gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm},
+  footer: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+    borderTopWidth: 1,
+  },
 });
