@@ -80,7 +80,7 @@ const createStyles = (palette: Palette) =>
     badge: {
       position: 'absolute',
       top: -SPACING.xs,
-      left: 32,
+      left: 39,
       minWidth: 20,
       paddingHorizontal: SPACING.xs,
       paddingVertical: 2,
