@@ -108,6 +108,7 @@ describe('the Xcode project', () => {
 
   it.each([
     ['Sources', 'AppDelegate.swift'],
+    ['Sources', 'RootViewController.swift'],
     ['Sources', 'SceneDelegate.swift'],
     ['Sources', 'YDScreenLockModule.mm'],
     ['Resources', 'Images.xcassets'],
@@ -135,6 +136,22 @@ describe('the Xcode project', () => {
 describe('the sources', () => {
   it('start the component that index.js registers', () => {
     expect(readText(`${APP}/SceneDelegate.swift`)).toContain(`withModuleName: "${appJson.name}"`);
+  });
+
+  it('install the root view controller that reports rotations', () => {
+    expect(readText(`${APP}/AppDelegate.swift`)).toMatch(
+      /createRootViewController\(\) -> UIViewController \{\s+RootViewController\(\)/,
+    );
+  });
+
+  it.each([
+    'react-native/React/CoreModules/RCTDeviceInfo.mm',
+    'react-native-vision-camera/ios/Hybrid Objects/Orientation/HybridInterfaceOrientationManager.swift',
+  ])('report a rotation with the notification that %s observes', libraryPath => {
+    const notificationPattern = /UIDevice\.?orientationDidChangeNotification/i;
+
+    expect(readText(`node_modules/${libraryPath}`)).toMatch(notificationPattern);
+    expect(readText(`${APP}/RootViewController.swift`)).toMatch(notificationPattern);
   });
 
   it('exclude Documents, where MMKV keeps its files, from backup', () => {
