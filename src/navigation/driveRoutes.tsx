@@ -1,5 +1,5 @@
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {PassedSpots} from '../features/alerts/PassedSpots';
 import {SpotAlertBanner} from '../features/alerts/SpotAlertBanner';
 import {DashcamPanel} from '../features/clips/DashcamPanel';
@@ -10,6 +10,7 @@ import {DriveResultScreen} from '../features/drive/DriveResultScreen';
 import {DriveScreen} from '../features/drive/DriveScreen';
 import {ShareCard} from '../features/sharing/ShareCard';
 import {NewTrophies} from '../features/trophies/NewTrophies';
+import {useServices} from '../services/ServicesContext';
 import type {StackRoutes} from './routes';
 
 // A feature imports no other feature, so screens that show several are composed here.
@@ -28,10 +29,14 @@ export function DriveResultRoute({
   route,
 }: NativeStackScreenProps<StackRoutes, 'DriveResult'>): ReactElement {
   const {driveId, isNew = false} = route.params;
+  const {profile} = useServices();
+  // A result that is shared by default is published after 10 s, so its toggle comes first.
+  const [isShareCardFirst] = useState(isNew && profile.getState().shareByDefault);
+  const shareCard = <ShareCard resultType="drive" resultId={driveId} />;
   return (
-    <DriveResultScreen driveId={driveId} isNew={isNew}>
+    <DriveResultScreen driveId={driveId} isNew={isNew} priorityCard={isShareCardFirst && shareCard}>
       <NewTrophies driveId={driveId} />
-      <ShareCard resultType="drive" resultId={driveId} />
+      {!isShareCardFirst && shareCard}
       <DriveClips driveId={driveId} />
       <PassedSpots driveId={driveId} />
     </DriveResultScreen>

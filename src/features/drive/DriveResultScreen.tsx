@@ -22,6 +22,8 @@ interface DriveResultScreenProps {
   driveId: string;
   /** True straight after the drive. */
   isNew: boolean;
+  /** A card that must be seen without scrolling, shown below the score. */
+  priorityCard: ReactNode;
   /** The cards of other features, shown below the breakdown. */
   children: ReactNode;
 }
@@ -29,6 +31,7 @@ interface DriveResultScreenProps {
 export function DriveResultScreen({
   driveId,
   isNew,
+  priorityCard,
   children,
 }: DriveResultScreenProps): ReactElement {
   const {t} = useTranslation();
@@ -47,6 +50,7 @@ export function DriveResultScreen({
           <Entrance index={0}>
             <ScoreCard drive={drive} />
           </Entrance>
+          {priorityCard}
           <DriveNotices drive={drive} />
           <RouteSketch driveId={driveId} />
           <Entrance index={2}>

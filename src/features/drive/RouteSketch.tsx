@@ -12,7 +12,7 @@ import {useFormatter} from '../../shared/format/useFormatter';
 import type {MapMarker} from '../../shared/map/MapMarkerView';
 import {MapPanel} from '../../shared/map/MapPanel';
 
-const MAP_HEIGHT = 210;
+const MAP_HEIGHT = 176;
 /** More markers than this hide the route. The breakdown counts every event. */
 const MAX_EVENT_MARKER_COUNT = 40;
 

@@ -68,7 +68,7 @@ function EventRow({type, count, pointsLost}: EventRowProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  list: {gap: SPACING.md},
+  list: {gap: SPACING.sm},
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
