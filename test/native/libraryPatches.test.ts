@@ -15,6 +15,14 @@ it('leaves no library on jcenter, which Gradle 9 lacks', () => {
   expect(gradlePaths.filter(path => readText(path).includes('jcenter()'))).toEqual([]);
 });
 
+it('does not let Android restart the foreground service after process death', () => {
+  expect(
+    readInstalledFile(
+      'react-native-background-actions/android/src/main/java/com/asterinet/react/bgactions/RNBackgroundActionsTask.java',
+    ),
+  ).toMatch(/^\s+super\.onStartCommand\([^}]*return START_NOT_STICKY;/m);
+});
+
 describe('react-native-sensors', () => {
   it('is not limited to 32-bit processors', () => {
     expect(readInstalledFile('react-native-sensors/android/build.gradle')).not.toContain(
