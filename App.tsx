@@ -4,6 +4,7 @@ import {StatusBar, useColorScheme} from 'react-native';
 import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
 import {useStore} from 'zustand';
 import {getRuntime} from './src/appRuntime';
+import {DataDeletedToast} from './src/features/auth/DataDeletedToast';
 import {RootNavigator} from './src/navigation/RootNavigator';
 import type {AppDependencies} from './src/ports/AppDependencies';
 import {ServicesContext} from './src/services/ServicesContext';
@@ -28,16 +29,17 @@ export function App({dependencies}: {dependencies: AppDependencies}): ReactEleme
       <I18nextProvider i18n={i18n}>
         <ThemeContext value={isDark ? DARK_PALETTE : LIGHT_PALETTE}>
           <NativeViewsContext value={dependencies.views}>
-            <ServicesContext key={generation} value={services}>
-              <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-              <ErrorBoundary>
-                <ToastHost>
+            <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+            <ToastHost>
+              <DataDeletedToast host={host} />
+              <ServicesContext key={generation} value={services}>
+                <ErrorBoundary>
                   <DialogHost>
                     <RootNavigator />
                   </DialogHost>
-                </ToastHost>
-              </ErrorBoundary>
-            </ServicesContext>
+                </ErrorBoundary>
+              </ServicesContext>
+            </ToastHost>
           </NativeViewsContext>
         </ThemeContext>
       </I18nextProvider>

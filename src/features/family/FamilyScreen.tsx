@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
+import Info from 'lucide-react-native/icons/info';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Lock from 'lucide-react-native/icons/lock';
 import UserPlus from 'lucide-react-native/icons/user-plus';
@@ -12,7 +13,6 @@ import {MAX_WATCHER_COUNT} from '../../domain/family/familyLink';
 import type {FeedItem} from '../../domain/sharing/feedItem';
 import {useServices} from '../../services/ServicesContext';
 import {Entrance} from '../../shared/animations/Entrance';
-import {AppText} from '../../shared/components/AppText';
 import {Banner} from '../../shared/components/Banner';
 import {Chip} from '../../shared/components/Chip';
 import {ListCard} from '../../shared/components/ListRow';
@@ -102,9 +102,7 @@ function WatcherSection(): ReactElement {
       {watchers.length < MAX_WATCHER_COUNT ? (
         <InviteCard />
       ) : (
-        <AppText variant="caption" tone="neutral">
-          {t('family.watchers.full', {limit: MAX_WATCHER_COUNT})}
-        </AppText>
+        <Banner icon={Info} message={t('family.watchers.full', {limit: MAX_WATCHER_COUNT})} />
       )}
     </>
   );

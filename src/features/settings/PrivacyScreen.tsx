@@ -15,26 +15,26 @@ import {IconParagraph} from '../../shared/components/IconParagraph';
 import {Screen} from '../../shared/components/Screen';
 
 export function PrivacyScreen(): ReactElement {
-  const {t} = useTranslation('translation', {keyPrefix: 'settings.privacy'});
+  const {t} = useTranslation();
   const navigation = useNavigation();
   return (
-    <Screen title={t('title')} onBack={navigation.goBack}>
-      <Card title={t('phone.title')}>
-        <IconParagraph icon={Route} tone="success" text={t('phone.routes')} />
-        <IconParagraph icon={Video} tone="success" text={t('phone.clips')} />
+    <Screen title={t('settings.privacy.title')} onBack={navigation.goBack}>
+      <Card title={t('settings.privacy.phone.title')}>
+        <IconParagraph icon={Route} tone="success" text={t('settings.privacy.phone.routes')} />
+        <IconParagraph icon={Video} tone="success" text={t('settings.privacy.phone.clips')} />
       </Card>
-      <Card title={t('server.title')}>
-        <IconParagraph icon={User} text={t('server.profile')} />
-        <IconParagraph icon={Share2} text={t('server.results')} />
-        <IconParagraph icon={Trophy} text={t('server.trophies')} />
+      <Card title={t('settings.privacy.server.title')}>
+        <IconParagraph icon={User} text={t('settings.privacy.server.profile')} />
+        <IconParagraph icon={Share2} text={t('settings.privacy.server.results')} />
+        <IconParagraph icon={Trophy} text={t('settings.privacy.server.trophies')} />
       </Card>
-      <Card title={t('family.title')}>
-        <IconParagraph icon={Gauge} tone="accent" text={t('family.drives')} />
-        <IconParagraph icon={Brain} tone="accent" text={t('family.aptitude')} />
-        <IconParagraph icon={EyeOff} tone="accent" text={t('family.never')} />
+      <Card title={t('settings.privacy.family.title')}>
+        <IconParagraph icon={Gauge} tone="accent" text={t('settings.privacy.family.drives')} />
+        <IconParagraph icon={Brain} tone="accent" text={t('settings.privacy.family.aptitude')} />
+        <IconParagraph icon={EyeOff} tone="accent" text={t('settings.privacy.family.never')} />
       </Card>
-      <Card title={t('others.title')}>
-        <IconParagraph icon={MapPinned} tone="neutral" text={t('others.maps')} />
+      <Card title={t('settings.privacy.others.title')}>
+        <IconParagraph icon={MapPinned} tone="neutral" text={t('settings.privacy.others.maps')} />
       </Card>
     </Screen>
   );

@@ -79,8 +79,8 @@ export const ja: Translation<typeof en> = {
   },
   noVoice: {
     title: '日本語の音声が入っていません',
-    message: 'このままでは、事故多発地点などのお知らせを声で伝えられません。',
-    install: '音声を入れる',
+    message: 'このままでは、事故多発地点などの音声案内が流れません。',
+    install: '音声を追加する',
     skip: '音声なしで運転する',
   },
   startFailed: {
@@ -88,27 +88,27 @@ export const ja: Translation<typeof en> = {
     storageFull: '前回の運転を保存するため、先にスマホの空き容量を増やしてください。',
   },
   discarded: {
-    title: '短い運転でした',
-    message: '1km以上、3分以上の運転を採点します。今回の運転は記録に残りません。',
+    title: '採点には短い運転でした',
+    message: '1km以上、3分以上の運転を採点します。\n今回の運転は記録に残りません。',
   },
   result: {
     title: '運転の結果',
-    deleted: 'この運転は削除されました',
+    deleted: 'この記録は削除されました',
     route: '走った道のりの地図',
     start: '出発地',
     startMark: '発',
     end: '到着地',
     endMark: '着',
     playClip: '{{description}}。動画を再生',
-    missingMotion_other: 'センサーの記録が{{count}}分間とぎれました。その間は採点していません。',
+    missingMotion_other: 'センサーの記録が{{count}}分間途切れました。その間は採点していません。',
   },
   endReason: {
     automatic: '長い間止まっていたか、GPSが届かなかったため、自動で記録を終えました。',
     interrupted: '途中でアプリが終了したため、そこまでの運転を保存しました。',
-    restored: '前のスマホから引き継いだ結果です。道のりと動画は引き継がれません。',
+    restored: '前のスマホから引き継いだ結果です。道のりと動画は前のスマホにあります。',
   },
   advice: {
-    none: '最後までなめらかな運転でした。この調子で。',
+    none: '最後までなめらかな運転でした。この調子です。',
     notScored: 'センサーの記録が足りず、採点できませんでした。',
     hardBrake: '車間距離を広めにとって、早めにブレーキを。',
     hardAccel: 'アクセルはやさしく、ゆっくり発進しましょう。',
@@ -117,11 +117,11 @@ export const ja: Translation<typeof en> = {
     phoneUse: 'スマホの操作は、安全な場所に停車してから。',
   },
   deletion: {
-    button: 'この運転を削除する',
-    title: 'この運転を削除しますか？',
-    message: '道のり、注意の記録、動画もいっしょに削除します。元には戻せません。',
+    button: 'この記録を削除する',
+    title: 'この記録を削除しますか？',
+    message: '道のり、注意の記録、動画も一緒に削除します。元には戻せません。',
     sharedMessage:
-      '道のり、注意の記録、動画もいっしょに削除し、ご家族からも見えなくなります。元には戻せません。',
+      '道のり、注意の記録、動画も一緒に削除し、ご家族からも見えなくなります。元には戻せません。',
     done: '運転の記録を削除しました',
   },
 };

@@ -47,7 +47,7 @@ export const en = {
     transferAccept: 'Get a transfer code',
     transferDecline: 'Not now',
     notificationsMessage: 'Notifications are off, so new results appear only in the app.',
-    notificationsAction: 'Turn on notifications',
+    notificationsAction: 'Allow notifications',
   },
   invite: {
     title: 'Invite family',
@@ -134,11 +134,11 @@ export const en = {
 export const ja: Translation<typeof en> = {
   title: '家族',
   person: '{{name}}さん',
-  offline: 'オフラインです。最後に受け取った結果を表示しています。',
+  offline: 'インターネットにつながっていません。最後に受け取った結果を表示しています。',
   refreshFailed: '新しい結果を確認できませんでした。',
   intro: {
     title: '家族で見守る',
-    message: '運転の点数や適性チェックの判定を、はなれた家族にも伝えられます。',
+    message: '運転の点数や適性チェックの判定を、離れて暮らすご家族にも伝えられます。',
     privacy: '届くのは、運転する人が選んだ結果だけです。道のり、動画、現在地は届きません。',
   },
   drivers: {
@@ -146,26 +146,26 @@ export const ja: Translation<typeof en> = {
     add: 'コードを入力',
     addCaption: 'ご家族の運転を見守ります',
     noDrives: '共有された運転はまだありません',
-    lastShared: '最後の共有：{{age}}',
+    lastShared: '最後の共有は{{age}}',
     open: '結果をくわしく見る',
   },
   watchers: {
     title: 'わたしを見守る人',
     add: '家族を招待する',
-    addCaption: '自分の点数をご家族に伝えます',
+    addCaption: 'あなたの点数をご家族に伝えます',
     since: '{{date}}から',
-    full: '見守る人は{{limit}}人までです。ほかの人を招待するには、どなたかを解除してください。',
+    full: '見守る人は{{limit}}人までです。ほかの人を招待するには、どなたかとのつながりを解除してください。',
   },
   unlink: {
     action: '解除する',
     actionFor: '{{name}}さんとのつながりを解除する',
     title: '{{name}}さんとのつながりを解除しますか？',
     watcherMessage:
-      '{{name}}さんは、これまでに共有した分もふくめて、あなたの結果を見られなくなります。',
+      '{{name}}さんは、これまでに共有した分も含めて、あなたの結果を見られなくなります。',
     driverMessage:
       '{{name}}さんの結果を見られなくなります。もう一度つながるには、新しいコードが必要です。',
     done: 'つながりを解除しました',
-    failed: '解除を確認できませんでした。通信を確かめて、もう一度お試しください。',
+    failed: '解除を確認できませんでした。電波のよい場所で、もう一度お試しください。',
   },
   prompts: {
     shareTitle: '結果を自動で共有しますか？',
@@ -173,13 +173,13 @@ export const ja: Translation<typeof en> = {
       '操作をしなくても、新しい結果がご家族に届きます。結果ごとにオフにすることもできます。',
     shareAccept: '自動で共有する',
     shareDecline: '毎回自分で選ぶ',
-    transferTitle: '機種変更にそなえましょう',
+    transferTitle: '機種変更に備えましょう',
     transferMessage:
       '引き継ぎコードがあれば、スマホをなくしたり買い替えたりしても、家族とのつながりを戻せます。',
-    transferAccept: '引き継ぎコードを作る',
+    transferAccept: '引き継ぎコードを発行する',
     transferDecline: '今はしない',
     notificationsMessage: '通知がオフのため、新しい結果はアプリの中だけに表示されます。',
-    notificationsAction: '通知をオンにする',
+    notificationsAction: '通知を許可する',
   },
   invite: {
     title: '家族を招待する',
@@ -222,8 +222,9 @@ export const ja: Translation<typeof en> = {
     expiredCode:
       'このコードは期限切れか、作り直されています。新しいコードを教えてもらってください。',
     alreadyLinked: 'この方とはすでにつながっています。',
-    familyFull: '見守る人は5人までです。先にどなたかの解除が必要です。',
-    rateLimited: '回数が多すぎます。1時間ほどたってからお試しください。',
+    familyFull: '見守る人は5人までです。先に、どなたかとのつながりを解除してください。',
+    rateLimited:
+      '続けて何度も試されたため、受け付けを止めています。1時間ほどたってからお試しください。',
     profileRequired: 'お名前を保存しているところです。少し待ってからお試しください。',
     unreachable: '通信できませんでした。電波のよい場所で、もう一度お試しください。',
   },
@@ -237,7 +238,7 @@ export const ja: Translation<typeof en> = {
     grades: '適性チェックの判定',
     noGrades: '共有された適性チェックはまだありません。',
     gradeDetail:
-      '最新は認知 {{cognitionScore}}点、動体視力 {{visualScore}}点です。目安であり、医学的な診断ではありません。',
+      '最新は認知力 {{cognitionScore}}点、動体視力 {{visualScore}}点です。目安であり、医学的な診断ではありません。',
     loadFailed: '結果を読み込めませんでした',
     empty: '共有された結果はまだありません',
     emptyMessage: '{{name}}さんがこれから共有する結果が、ここに表示されます。',
@@ -259,7 +260,7 @@ export const ja: Translation<typeof en> = {
     watcherLinked: '{{name}}さんが見守りを始めました',
   },
   notification: {
-    channel: '家族からのお知らせ',
-    body: '押すとアプリで見られます。',
+    channel: 'ご家族からのお知らせ',
+    body: '押すとアプリが開きます。',
   },
 };

@@ -31,13 +31,13 @@ export const en = {
 
 export const ja: Translation<typeof en> = {
   greeting: {
-    morning: 'おはよう、{{name}}さん',
+    morning: 'おはようございます、{{name}}さん',
     afternoon: 'こんにちは、{{name}}さん',
     evening: 'こんばんは、{{name}}さん',
   },
   stopFirst: '操作は安全な場所に停車してから',
-  enableDashcam: 'ドラレコを使うにはカメラを許可',
-  lastScore: '前回のスコア',
+  enableDashcam: 'カメラを許可してドラレコを使う',
+  lastScore: '前回の点数',
   trophyCount: 'トロフィー {{earnedCount}} / {{totalCount}}',
   emergency: {title: '緊急サポート', caption: '事故・故障のとき'},
   unsaved: {

@@ -8,7 +8,7 @@ export const en = {
 };
 
 export const ja: Translation<typeof en> = {
-  attribution: '© OpenStreetMap contributors・国土交通省',
+  attribution: '© OpenStreetMap contributors・国交省',
   currentPosition: '現在地',
   zoomIn: '地図を拡大',
   zoomOut: '地図を縮小',

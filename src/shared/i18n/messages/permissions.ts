@@ -10,12 +10,12 @@ export const en = {
       'Yonna Drive uses your location to measure speed and distance, warn you at accident spots and show where you are. Your routes stay on this phone.',
     blockedTitle: 'Location is turned off',
     blocked:
-      'Drives cannot start without your location. In Settings, turn on Location and allow it for Yonna Drive.',
+      'Drives cannot start without your location. In the phone’s settings, turn on Location and allow it for Yonna Drive.',
   },
   approximate: {
     title: 'Precise location is needed',
     message:
-      'An approximate location cannot measure speed or distance. In Settings, turn on Precise Location for Yonna Drive.',
+      'An approximate location cannot measure speed or distance. In the phone’s settings, turn on Precise Location for Yonna Drive.',
   },
   camera: {
     title: 'Allow the camera',
@@ -23,7 +23,7 @@ export const en = {
       'Dashcam mode saves video of the moments before and after a dangerous event. It records no sound, and the video stays on this phone.',
     blockedTitle: 'The camera is turned off',
     blocked:
-      'Without the camera, only Pocket mode is available. To use Dashcam, allow the camera in Settings.',
+      'Without the camera, only Pocket mode is available. To use Dashcam, allow the camera in the phone’s settings.',
   },
   notifications: {
     title: 'Allow notifications',
@@ -31,7 +31,7 @@ export const en = {
       'Yonna Drive tells you when your family shares a result. A notification never shows the score.',
     blockedTitle: 'Notifications are turned off',
     blocked:
-      'New results still appear in the Family tab. To be notified, allow notifications in Settings.',
+      'New results still appear in the Family tab. To be notified, allow notifications in the phone’s settings.',
   },
 };
 
@@ -42,7 +42,7 @@ export const ja: Translation<typeof en> = {
   location: {
     title: '位置情報の使用を許可してください',
     reason:
-      '速度と距離の計測、事故多発地点のお知らせ、現在地の表示に使います。走った道のりは、このスマホの中だけに保存します。',
+      '速度と距離を測り、事故多発地点や現在地をお知らせするために使います。走った道のりは、このスマホの中だけに保存します。',
     blockedTitle: '位置情報がオフになっています',
     blocked:
       '位置情報がないと運転の記録を始められません。スマホの設定で位置情報をオンにして、このアプリに許可してください。',
@@ -55,10 +55,10 @@ export const ja: Translation<typeof en> = {
   camera: {
     title: 'カメラの使用を許可してください',
     reason:
-      'ドラレコでは、危ない場面の前後を動画で残します。音は録音せず、動画はこのスマホの中だけに保存します。',
+      '「ドラレコ」では、危ない場面の前後を動画で残します。音は録音せず、動画はこのスマホの中だけに保存します。',
     blockedTitle: 'カメラがオフになっています',
     blocked:
-      'カメラを使えないときは、ポケットでのみ記録できます。ドラレコを使うには、スマホの設定でカメラを許可してください。',
+      'カメラなしで使えるのは「ポケット」だけです。「ドラレコ」を使うには、スマホの設定でカメラを許可してください。',
   },
   notifications: {
     title: '通知を許可してください',

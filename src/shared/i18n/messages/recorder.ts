@@ -2,7 +2,7 @@ import type {Translation} from '../Translation';
 
 export const en = {
   notificationTitle: 'Recording your drive',
-  notificationBody: 'When you arrive, stop in a safe place, open the app and end the drive.',
+  notificationBody: 'When you arrive, stop in a safe place, open the app and tap Stop.',
   autoStop: {
     parked: 'The car has not moved for a while, so the drive has ended.',
     noFix: 'Your location has been unavailable for a while, so the drive has ended.',
@@ -11,9 +11,9 @@ export const en = {
 
 export const ja: Translation<typeof en> = {
   notificationTitle: '運転を記録しています',
-  notificationBody: '到着したら安全な場所に停車し、アプリを開いて記録を終了してください。',
+  notificationBody: '到着したら安全な場所に停車し、アプリで「運転を終える」を押してください。',
   autoStop: {
-    parked: 'しばらく走行していないため、運転の記録を終了しました。',
-    noFix: 'しばらく現在地を確認できないため、運転の記録を終了しました。',
+    parked: 'しばらく走っていないため、運転の記録を終えました。',
+    noFix: 'しばらく現在地がわからないため、運転の記録を終えました。',
   },
 };

@@ -28,19 +28,19 @@ export const en = {
   family: {
     title: 'Family',
     shareByDefault: 'Share results by default',
-    shareByDefaultCaption: 'Family see scores, never routes or video',
+    shareByDefaultCaption: 'Your family sees scores, never routes or video',
   },
   clips: {
     title: 'Dashcam clips',
-    retention: 'Keep auto clips for',
-    retentionCaption: 'Clips that you saved yourself and clips of an impact are always kept.',
+    retention: 'Keep automatic clips for',
+    retentionCaption: 'Protected clips, such as manual and impact clips, always stay.',
     days: '{{days}} days',
     unlimited: 'No limit',
     storage: 'Storage used',
     storageValue: '{{size}} · {{clipCount}} of {{maxClipCount}} clips',
     expireTitle_one: 'Delete {{count}} older clip?',
     expireTitle_other: 'Delete {{count}} older clips?',
-    expireMessage: 'Auto clips older than {{days}} days will be deleted now, for good.',
+    expireMessage: 'Automatic clips older than {{days}} days will be deleted now, for good.',
   },
   display: {
     title: 'Display',
@@ -75,7 +75,7 @@ export const en = {
     },
     notifications: {
       name: 'Notifications',
-      purpose: 'Tells you when family share a result.',
+      purpose: 'Tells you when your family shares a result.',
       allow: 'Allow notifications',
     },
     status: {
@@ -150,8 +150,8 @@ export const en = {
 
 export const ja: Translation<typeof en> = {
   profile: {
-    caption: '名前と電話番号を変更する',
-    pending: 'このスマホに保存しました。接続できしだい送信します。',
+    caption: 'お名前と連絡先を変更する',
+    pending: 'このスマホに保存しました。インターネットにつながったら、自動で送ります。',
     phonesTitle: '緊急時の連絡先',
     noNumber: '未登録',
   },
@@ -159,9 +159,9 @@ export const ja: Translation<typeof en> = {
     title: '運転',
     defaultMode: 'いつも使う記録方法',
     defaultModeCaption:
-      'ポケットは、スマホをしまったまま採点します。ドラレコは、車に固定して録画もします。',
-    alertsTitle: '音声のお知らせ',
-    spotAlerts: '事故多発地点',
+      '「ポケット」は、スマホをしまったまま採点します。「ドラレコ」は、車に固定して録画もします。',
+    alertsTitle: '音声案内',
+    spotAlerts: '事故多発地点の案内',
     spotListYear: '{{year}}年までの事故データ',
     spotListDate: '{{year}}年までの事故データ（{{date}}更新）',
     volume: '音声の大きさ',
@@ -170,18 +170,18 @@ export const ja: Translation<typeof en> = {
     testSentence: 'この大きさでご案内します。',
     testFailed: '音声を再生できませんでした。もう一度お試しください。',
     noVoiceTitle: '日本語の音声が入っていません',
-    noVoiceMessage: '音声を追加するまで、お知らせは読み上げずに通知で表示します。',
+    noVoiceMessage: '音声を追加するまで、案内は声ではなく通知でお知らせします。',
     installVoice: '音声を追加する',
   },
   family: {
     title: '家族',
-    shareByDefault: '結果をいつも共有する',
-    shareByDefaultCaption: '点数は伝わりますが、道のりや動画は伝わりません',
+    shareByDefault: '結果を自動で共有する',
+    shareByDefaultCaption: '点数は届きますが、道のりや動画は届きません',
   },
   clips: {
     title: 'ドラレコの動画',
     retention: '自動で保存した動画を残す期間',
-    retentionCaption: '自分で保存した動画と、衝撃を検知した動画は消えません。',
+    retentionCaption: '手動で保存した動画や強い衝撃の動画など、保護中の動画は消えません。',
     days: '{{days}}日',
     unlimited: '無期限',
     storage: '使用中の容量',
@@ -218,7 +218,7 @@ export const ja: Translation<typeof en> = {
     },
     camera: {
       name: 'カメラ',
-      purpose: 'ドラレコの録画に使います。許可しなくても、ポケットで記録できます。',
+      purpose: 'ドラレコの録画に使います。許可しなくても「ポケット」は使えます。',
       allow: 'カメラを許可する',
     },
     notifications: {
@@ -228,9 +228,9 @@ export const ja: Translation<typeof en> = {
     },
     status: {
       checking: '確認中…',
-      granted: '許可済み',
-      denied: '未許可',
-      blocked: '未許可',
+      granted: '許可しています',
+      denied: '許可していません',
+      blocked: '許可していません',
       approximate: 'おおよその位置のみ',
       unavailable: 'オフ',
     },
@@ -246,10 +246,10 @@ export const ja: Translation<typeof en> = {
     },
     server: {
       title: 'サーバーに保存するもの',
-      profile: 'お名前、緊急時の連絡先、共有とお知らせの設定、家族とのつながり。',
+      profile: 'お名前、緊急時の連絡先、共有と音声案内の設定、家族とのつながり。',
       results: '共有した結果。位置の情報は含みません。',
       trophies:
-        'トロフィーとその進み具合。判定のため、共有しない運転でも日時・点数・距離を送ります。残すのは集計だけです。',
+        'トロフィーとその進み具合。獲得できたか調べるため、共有しない運転でも日時・点数・距離を送ります。残すのは集計だけです。',
     },
     family: {
       title: 'ご家族に見えるもの',
@@ -275,22 +275,22 @@ export const ja: Translation<typeof en> = {
       '紙に書き写して、スマホとは別に保管してください。期限はなく、1回だけ使えます。この画面を閉じると、もう表示できません。',
     secretTitle: '他人には教えないでください',
     secretMessage:
-      'コードを知っている人は、アカウントを自分のものにできます。保険会社や役所、サポート窓口がコードを聞くことはありません。',
+      'コードを知られると、アカウントを乗っ取られるおそれがあります。保険会社や役所、サポート窓口がコードを聞くことはありません。',
     nextStep:
       '新しいスマホでこのアプリを開き、「機種変更の方はこちら」からコードを入力してください。',
   },
   deleteAccount: {
     title: 'アカウントの削除',
-    heading: 'すべてのデータが消えます',
+    heading: 'すべてのデータを削除します',
     message: '削除すると、元には戻せません。',
     server: 'お名前、電話番号、トロフィー、共有した結果をサーバーから削除します。',
     family: '家族とのつながりが解除され、ご家族から結果が見えなくなります。',
-    phone: 'このスマホの運転記録、動画、目的地、設定をすべて消します。',
+    phone: 'このスマホの運転の記録、動画、目的地、設定をすべて削除します。',
     transferHint: '機種変更なら、削除せずに引き継ぎコードでアカウントを移せます。',
     offline: '削除するには、インターネットに接続してください。',
     submit: 'アカウントを削除する',
     confirmTitle: '本当に削除しますか？',
-    confirmMessage: '運転記録、動画、家族とのつながりは、元に戻せません。',
+    confirmMessage: '運転の記録、動画、家族とのつながりは、元に戻せません。',
     confirm: 'すべて削除する',
   },
 };

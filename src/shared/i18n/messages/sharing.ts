@@ -4,7 +4,7 @@ export const en = {
   toggle: 'Share with family',
   nameSeparator: ', ',
   audience: {
-    nobody: 'No one watches you yet. Invite your family in the Family tab.',
+    nobody: 'No family is linked yet. Invite them in the Family tab.',
     drive:
       '{{names}} can see the score, times, distance and event counts, never the route or video.',
     aptitude: '{{names}} can see the grade and the two scores.',
@@ -18,16 +18,16 @@ export const en = {
   },
   detail: {
     waiting: 'It will be sent in a moment. Switch off to keep it to yourself.',
-    waitingOffline: 'It will be sent when the phone is back online.',
-    shared: 'Family who link later will not see it.',
-    refused: 'The result was not accepted. It is still saved on this phone.',
-    withdrawing: 'Your family may see it until the phone reaches the server.',
+    waitingOffline: 'It will be sent when this phone is back online.',
+    shared: 'Family members who link later will not see it.',
+    refused: 'It has not reached your family. It is still saved on this phone.',
+    withdrawing: 'Your family may see it until this phone is back online.',
   },
   retry: 'Retry',
 };
 
 export const ja: Translation<typeof en> = {
-  toggle: '家族に共有する',
+  toggle: '家族と共有する',
   nameSeparator: '、',
   audience: {
     nobody: '見守るご家族はまだいません。「家族」の画面から招待できます。',
@@ -44,10 +44,10 @@ export const ja: Translation<typeof en> = {
   },
   detail: {
     waiting: 'まもなく送ります。送りたくないときはオフにしてください。',
-    waitingOffline: '通信がつながったら自動で送ります。',
+    waitingOffline: 'インターネットにつながったら、自動で送ります。',
     shared: 'あとからつながったご家族には表示されません。',
-    refused: '結果を受け付けてもらえませんでした。このスマホには残っています。',
-    withdrawing: '通信がつながるまでは、ご家族に表示されることがあります。',
+    refused: 'ご家族には届いていません。結果はこのスマホに残っています。',
+    withdrawing: 'インターネットにつながるまでは、ご家族に表示されることがあります。',
   },
   retry: 'もう一度送る',
 };

@@ -42,8 +42,8 @@ export const ja: Translation<typeof en> = {
   newTrophy: 'トロフィーを獲得',
   earnedOn: '{{date}}に獲得',
   locked: 'まだ獲得していません',
-  noScore: '点数はまだなし',
-  note: '家族に共有しなかった運転も数えます。運転の記録を削除しても、トロフィーはなくなりません。',
+  noScore: 'まだ点数がありません',
+  note: '家族と共有しなかった運転も数えます。運転の記録を削除しても、トロフィーはなくなりません。',
   firstDrive: {
     name: 'はじめの一歩',
     criteria: '運転を1回記録する',
@@ -54,7 +54,7 @@ export const ja: Translation<typeof en> = {
     name: '100点満点',
     criteria: '100点を1回とる',
     progress: '最高 {{current}}点',
-    next: '次は100点をめざしましょう',
+    next: '次の目標：100点をとる',
   },
   steadyFive: {
     name: '安定の5連続',
