@@ -16,6 +16,7 @@ import {InviteScreen} from '../features/family/InviteScreen';
 import {JoinScreen} from '../features/family/JoinScreen';
 import {WatchedDriverScreen} from '../features/family/WatchedDriverScreen';
 import {AddDestinationScreen} from '../features/navigate/AddDestinationScreen';
+import {RenameDestinationScreen} from '../features/navigate/RenameDestinationScreen';
 import {CreditsScreen} from '../features/settings/CreditsScreen';
 import {DeleteAccountScreen} from '../features/settings/DeleteAccountScreen';
 import {PermissionsScreen} from '../features/settings/PermissionsScreen';
@@ -49,6 +50,7 @@ const MAIN_SCREENS = (
     <Stack.Screen name="Feed" component={FeedScreen} />
     <Stack.Screen name="WatchedDriver" component={WatchedDriverScreen} />
     <Stack.Screen name="AddDestination" component={AddDestinationScreen} />
+    <Stack.Screen name="RenameDestination" component={RenameDestinationScreen} />
     <Stack.Screen name="EditProfile" component={EditProfileScreen} />
     <Stack.Screen name="Permissions" component={PermissionsScreen} />
 

@@ -35,6 +35,7 @@ export type StackRoutes = {
   WatchedDriver: {driverId: string};
 
   AddDestination: {isHome?: boolean} | undefined;
+  RenameDestination: {destinationId: string};
 
   EditProfile: {focusField?: 'insurerPhone' | 'agentPhone' | 'roadServicePhone'} | undefined;
   Permissions: undefined;

@@ -1,12 +1,13 @@
-import {act, fireEvent} from '@testing-library/react-native';
+import {act, fireEvent, waitFor} from '@testing-library/react-native';
 import {PLACE_GENRES} from '../../src/domain/places/place';
 import {MapPanel} from '../../src/shared/map/MapPanel';
 import {emitFix} from '../support/emitFix';
 import {createSignedInDevice, renderApp} from '../support/renderApp';
 
-const POSITION = {lat: 26.2181, lng: 127.68077};
+/** Even the starter list has every genre within 5 km of this position. */
+const POSITION = {lat: 26.21846, lng: 127.69575};
 const DIRECTIONS_URL =
-  'https://www.google.com/maps/dir/?api=1&destination=26.2181,127.68077&travelmode=driving';
+  'https://www.google.com/maps/dir/?api=1&destination=26.21846,127.69575&travelmode=driving';
 
 async function openNavigate(destinations = [], device = createSignedInDevice()) {
   const app = await renderApp(device);
@@ -67,7 +68,7 @@ describe('the hand-off', () => {
     await app.press('Score this trip', 'switch');
     await app.press('Go Home');
     await app.press('Not now');
-    expect(app.device.urlOpener.openedUrls).toEqual([DIRECTIONS_URL]);
+    await waitFor(() => expect(app.device.urlOpener.openedUrls).toEqual([DIRECTIONS_URL]));
   });
 
   test('says so when no app opens the URL', async () => {
@@ -187,9 +188,9 @@ describe('editing a destination', () => {
     expect(app.device.urlOpener.openedUrls).toEqual([DIRECTIONS_URL]);
   });
 
-  test('keeps the typed name when the user cancels and then keeps editing', async () => {
+  test('keeps the typed name when the user goes back and then keeps editing', async () => {
     const app = await renameClinic('Dentist');
-    await app.press('Cancel');
+    await app.press('Back');
     await app.press('Keep editing');
     expect(await app.findByDisplayValue('Dentist')).toBeOnTheScreen();
   });

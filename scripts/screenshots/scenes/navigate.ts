@@ -58,7 +58,7 @@ export const scenes: Record<string, Scene> = {
 
   async edit({phone, capture}) {
     const {t} = phone;
-    const label = 'おばあの家 <b>&</b> {{name}} 🌺 (weekends only)'.slice(0, 40);
+    const label = 'おばあの家 <b>&</b> {{name}} 🌺 (Sunday only)';
     await openNavigate(phone);
     await saveDestinations(phone, 49);
     await phone.run(({services, simulator}, text) => {
@@ -73,10 +73,10 @@ export const scenes: Record<string, Scene> = {
     await phone.press(t('common.cancel'));
     await phone.press(t('navigate.saved.edit', {label}));
     await phone.press(t('navigate.edit.rename'));
-    await phone.fill(t('navigate.label.title'), `${label}!`);
+    await phone.fill(t('navigate.label.title'), label.repeat(2));
     await phone.press(t('common.save'));
     await capture('rename-too-long');
-    await phone.press(t('common.cancel'));
+    await phone.press(t('common.back'));
     await phone.press(t('auth.discard.confirm'));
     await phone.press(t('navigate.add'));
     await capture('add-full');

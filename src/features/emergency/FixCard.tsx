@@ -78,5 +78,5 @@ export function FixCard({fix, children}: {fix: Fix; children: ReactNode}): React
 }
 
 const styles = StyleSheet.create({
-  card: {gap: SPACING.sm, paddingTop: SPACING.xs},
+  card: {gap: SPACING.sm, paddingTop: SPACING.sm},
 });

@@ -1,5 +1,5 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {useNavigation, type StaticScreenProps} from '@react-navigation/native';
+import {useNavigation} from '@react-navigation/native';
 import {useRef, useState, type ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -17,7 +17,9 @@ import {PinPicker} from './PinPicker';
 
 const PICKERS = {current: CurrentPositionPicker, pin: PinPicker, search: NamePicker};
 
-type AddDestinationScreenProps = StaticScreenProps<{isHome?: boolean} | undefined>;
+interface AddDestinationScreenProps {
+  route: {params?: {isHome?: boolean}};
+}
 
 /** Three steps: how to choose the place, the place, and its name. A typed name outlives Back. */
 export function AddDestinationScreen({route}: AddDestinationScreenProps): ReactElement {

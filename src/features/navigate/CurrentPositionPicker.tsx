@@ -10,8 +10,6 @@ import {NoPositionView} from './NoPositionView';
 import type {PickerProps} from './picker';
 import {PositionPreview} from './PositionPreview';
 
-const MAP_HEIGHT = 320;
-
 /** Waits for a precise, current fix: any other would save a place where the user is not. */
 export function CurrentPositionPicker({title, onBack, onPick}: PickerProps): ReactElement {
   const {t} = useTranslation();
@@ -29,7 +27,7 @@ export function CurrentPositionPicker({title, onBack, onPick}: PickerProps): Rea
       title={title}
       onBack={onBack}
       footer={<Button label={t('navigate.new.usePlace')} onPress={() => onPick(fix)} />}>
-      <PositionPreview position={fix} mapHeight={MAP_HEIGHT} />
+      <PositionPreview position={fix} />
     </Screen>
   );
 }

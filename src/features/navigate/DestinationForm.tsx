@@ -13,8 +13,6 @@ import {SwitchRow} from '../../shared/components/SwitchRow';
 import {LabelField} from './LabelField';
 import {PositionPreview} from './PositionPreview';
 
-const MAP_HEIGHT = 220;
-
 interface DestinationFormProps {
   title: string;
   position: LatLng;
@@ -59,7 +57,7 @@ export function DestinationForm({
           onChange={onChangeIsHome}
         />
       </Card>
-      <PositionPreview position={position} mapHeight={MAP_HEIGHT} />
+      <PositionPreview position={position} />
     </Screen>
   );
 }

@@ -11,16 +11,10 @@ import {TextField} from '../../shared/components/TextField';
 interface LabelFieldProps {
   control: Control<LabelFields>;
   autoFocus?: boolean;
-  onChangeText?: (text: string) => void;
   onSubmit: () => void;
 }
 
-export function LabelField({
-  control,
-  autoFocus,
-  onChangeText,
-  onSubmit,
-}: LabelFieldProps): ReactElement {
+export function LabelField({control, autoFocus, onSubmit}: LabelFieldProps): ReactElement {
   const {t} = useTranslation();
   const {
     field: {ref, value, onChange, onBlur},
@@ -36,10 +30,7 @@ export function LabelField({
       value={value}
       autoFocus={autoFocus}
       returnKeyType="done"
-      onChangeText={text => {
-        onChange(text);
-        onChangeText?.(text);
-      }}
+      onChangeText={onChange}
       onBlur={onBlur}
       onSubmitEditing={onSubmit}
     />

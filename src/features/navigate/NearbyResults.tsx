@@ -1,24 +1,21 @@
-import History from 'lucide-react-native/icons/history';
-import Navigation from 'lucide-react-native/icons/navigation';
 import {useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import type {Fix} from '../../domain/drive/sensorData';
 import type {LatLng} from '../../domain/geo/coordinates';
-import {formatLength, isStaleFix} from '../../domain/navigation/displayedPosition';
+import {formatLength} from '../../domain/navigation/displayedPosition';
 import type {PlaceGenre} from '../../domain/places/place';
 import {useServices} from '../../services/ServicesContext';
-import {useNow} from '../../services/useNow';
 import {AppText} from '../../shared/components/AppText';
-import {Banner} from '../../shared/components/Banner';
 import {Button} from '../../shared/components/Button';
 import {ListCard} from '../../shared/components/ListRow';
 import {NumberBadge} from '../../shared/components/NumberBadge';
 import {StateView} from '../../shared/components/StateView';
-import {useFormatter} from '../../shared/format/useFormatter';
 import {MapPanel} from '../../shared/map/MapPanel';
-import {usePalette} from '../../shared/theme/ThemeContext';
-import {useCompactLayout} from '../../shared/theme/useCompactLayout';
+import {SPACING} from '../../shared/theme/metrics';
 import {formatPlaceName} from './describePlace';
+import {DirectionsIcon} from './DirectionsIcon';
+import {FixNotice} from './FixNotice';
 import {PLACE_ICONS} from './placeIcons';
 
 const FIRST_PAGE_SIZE = 5;
@@ -34,11 +31,7 @@ interface NearbyResultsProps {
 /** The nearest places of `genre`, numbered alike on the map and in the list. */
 export function NearbyResults({genre, fix, onOpenDirections}: NearbyResultsProps): ReactElement {
   const {t} = useTranslation();
-  const {formatAge} = useFormatter();
-  const palette = usePalette();
-  const isCompact = useCompactLayout();
   const services = useServices();
-  const now = useNow();
   const [visibleCount, setVisibleCount] = useState(FIRST_PAGE_SIZE);
   const {lat, lng} = fix;
   const places = useMemo(
@@ -47,18 +40,10 @@ export function NearbyResults({genre, fix, onOpenDirections}: NearbyResultsProps
   );
   const visiblePlaces = places.slice(0, visibleCount);
 
-  const staleNotice = isStaleFix(fix, now) && (
-    <Banner
-      icon={History}
-      tone="warning"
-      message={t('navigate.nearby.stale', {age: formatAge(fix.timestampMs, now)})}
-    />
-  );
-
   if (places.length === 0) {
     return (
       <>
-        {staleNotice}
+        <FixNotice fix={fix} />
         <StateView
           icon={PLACE_ICONS[genre]}
           tone="neutral"
@@ -69,8 +54,8 @@ export function NearbyResults({genre, fix, onOpenDirections}: NearbyResultsProps
     );
   }
   return (
-    <>
-      {staleNotice}
+    <View style={styles.results}>
+      <FixNotice fix={fix} />
       <MapPanel
         accessibilityLabel={t('navigate.nearby.map', {genre: t(`navigate.kind.${genre}`)})}
         height={MAP_HEIGHT}
@@ -92,7 +77,7 @@ export function NearbyResults({genre, fix, onOpenDirections}: NearbyResultsProps
             distance: formatLength(place.distanceM),
             direction: t(`navigate.direction.${place.direction}`),
           })}
-          trailing={isCompact ? null : <Navigation color={palette.primary.text} size={22} />}
+          trailing={<DirectionsIcon />}
           onPress={() => onOpenDirections(place)}
         />
       ))}
@@ -106,6 +91,10 @@ export function NearbyResults({genre, fix, onOpenDirections}: NearbyResultsProps
       <AppText variant="caption" tone="neutral" isCentered>
         {t('navigate.nearby.incomplete')}
       </AppText>
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  results: {gap: SPACING.md},
+});

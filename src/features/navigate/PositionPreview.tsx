@@ -7,18 +7,15 @@ import {MapPanel} from '../../shared/map/MapPanel';
 import {formatArea} from './describePlace';
 import {createPinMarker} from './pinMarker';
 
-interface PositionPreviewProps {
-  position: LatLng;
-  mapHeight: number;
-}
+const MAP_HEIGHT = 280;
 
-export function PositionPreview({position, mapHeight}: PositionPreviewProps): ReactElement {
+export function PositionPreview({position}: {position: LatLng}): ReactElement {
   const {t} = useTranslation();
   return (
     <>
       <MapPanel
         accessibilityLabel={t('navigate.new.map')}
-        height={mapHeight}
+        height={MAP_HEIGHT}
         markers={[createPinMarker(t, position)]}
       />
       <AppText variant="heading" isCentered>

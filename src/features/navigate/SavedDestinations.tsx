@@ -12,6 +12,7 @@ import {IconButton} from '../../shared/components/IconButton';
 import {ListRow} from '../../shared/components/ListRow';
 import {SPACING} from '../../shared/theme/metrics';
 import {formatArea} from './describePlace';
+import {DirectionsIcon} from './DirectionsIcon';
 import {useEditDestination} from './useEditDestination';
 
 /** Keeps the genre search within reach below a long list. */
@@ -42,7 +43,7 @@ export function SavedDestinations({
               title={destination.label}
               caption={formatArea(services, destination)}
               label={t('navigate.saved.directionsTo', {label: destination.label})}
-              trailing={null}
+              trailing={<DirectionsIcon />}
               onPress={() => onOpenDirections(destination)}
             />
           </View>
@@ -71,6 +72,6 @@ export function SavedDestinations({
 
 const styles = StyleSheet.create({
   card: {gap: SPACING.sm, paddingVertical: SPACING.md, paddingRight: SPACING.sm},
-  row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xs},
+  row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
   destination: {flex: 1},
 });

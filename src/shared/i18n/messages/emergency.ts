@@ -40,14 +40,14 @@ export const en = {
       title: 'Secure safety',
       text: 'Stop in a safe place and turn off the engine. Do not leave the scene.',
     },
-    hazardLights: {title: 'Hazard lights', text: 'Turn them on to warn the traffic behind you.'},
+    hazardLights: {title: 'Hazard lights', text: 'Turn them on to warn other traffic.'},
     injuredPersons: {
       title: 'Injured persons',
       text: 'Check everyone and give first aid. Move an injured person only to escape danger.',
     },
     callAmbulance: {
       title: 'Call emergency services',
-      text: 'If anyone is hurt, or there is fire, call 119.',
+      text: 'Call 119 for an injury or a fire. Japanese phrases are at the end of this page.',
     },
     callPolice: {
       title: 'Call police',
@@ -55,7 +55,7 @@ export const en = {
     },
     photograph: {
       title: 'Photograph the scene',
-      text: 'From a safe place, take the cars, number plates and road. Note the other driver’s name and phone number.',
+      text: 'From a safe place, photograph the cars, number plates and road. Note the other driver’s name and phone number.',
     },
     callInsurer: {
       title: 'Call the insurer',
@@ -116,7 +116,7 @@ export const en = {
 };
 
 export const ja: Translation<typeof en> = {
-  title: '事故・故障のとき',
+  title: '緊急サポート',
   line: {ambulance: '救急・消防', police: '警察'},
   contact: {
     insurerPhone: '保険会社',
@@ -213,7 +213,7 @@ export const ja: Translation<typeof en> = {
       text: '止まっている車や、道路に落ちた物を知らせます。',
     },
     callForRecovery: {
-      title: '保険会社やロードサービスに連絡する',
+      title: 'ロードサービスなどを呼ぶ',
       text: '助けが来るまで、ガードレールの外で待ちます。',
     },
   },
