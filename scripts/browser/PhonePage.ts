@@ -37,6 +37,11 @@ export class PhonePage {
     await this.findText(text).waitFor();
   }
 
+  /** React Navigation sets the document's title to the name of the current route. */
+  async waitForRoute(routeName: string): Promise<void> {
+    await this.page.waitForFunction(name => document.title === name, routeName);
+  }
+
   /** Runs `action` inside the page. It is sent as source text, so it can use only its arguments. */
   async run<Result, Argument = undefined>(
     action: (phone: PreviewPhone, argument: Argument) => Result | Promise<Result>,

@@ -1,4 +1,4 @@
-import {mkdirSync, readdirSync, writeFileSync} from 'node:fs';
+import {mkdirSync, readdirSync, rmSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
 import type {PreviewBrowser} from '../browser/PreviewBrowser';
 import {PROJECT_ROOT} from '../support/paths';
@@ -20,6 +20,15 @@ export class Gallery {
     this.imagesByState.set(stateName, images.set(variantName, image));
   }
 
+  removeState(stateName: string): void {
+    for (const directory of [GALLERY_DIRECTORY, SINGLE_IMAGE_DIRECTORY]) {
+      readdirSync(directory)
+        .filter(fileName => fileName.startsWith(`${stateName}.`))
+        .forEach(fileName => rmSync(path.join(directory, fileName)));
+    }
+  }
+
+  /** Writes the states that were added since the last call. */
   async writeSheets(): Promise<void> {
     for (const [stateName, images] of this.imagesByState) {
       const imageTags = [...images]
@@ -33,6 +42,7 @@ export class Gallery {
         .screenshot({path: path.join(GALLERY_DIRECTORY, `${stateName}.png`)});
       await page.close();
     }
+    this.imagesByState.clear();
     this.writeIndex();
   }
 

@@ -5,8 +5,11 @@ export interface SceneContext {
   phone: PhonePage;
   /** Opens one more phone, such as a watcher's. */
   openPhone(): Promise<PhonePage>;
-  /** Captures the current screen in light, in dark, and at 320 dp with font scale 2.0. */
-  capture(name: string, phone?: PhonePage): Promise<void>;
+  /**
+   * Captures the current screen in light, in dark, and at 320 dp with font scale 2.0. A finding of
+   * `auditScreen` in any of them fails the run. `anchorText` is scrolled into view in each.
+   */
+  capture(name: string, phone?: PhonePage, anchorText?: string): Promise<void>;
 }
 
 /** Walks through screens and states. It runs once per language. Each file exports `scenes`. */

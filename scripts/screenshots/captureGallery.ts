@@ -4,7 +4,7 @@ import {assertPrerequisites} from '../support/prerequisites';
 import {runCommand} from '../support/runCommand';
 
 runCommand(async () => {
-  assertPrerequisites('chromium');
+  assertPrerequisites('chromium', 'ffmpeg');
   const command = ['tsx', 'scripts/screenshots/captureScenes.ts', ...process.argv.slice(2)];
   process.exitCode = await runWithEmulators(quote(command));
 });

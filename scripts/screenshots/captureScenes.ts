@@ -1,4 +1,4 @@
-import {readdirSync} from 'node:fs';
+import {readdirSync, rmSync} from 'node:fs';
 import path from 'node:path';
 import {LANGUAGES, type Language} from '../../src/domain/language';
 import type {PhonePage} from '../browser/PhonePage';
@@ -52,9 +52,15 @@ async function runScene(
     return phone;
   }
 
-  async function capture(name: string, phone = phones[0]): Promise<void> {
-    for (const [variantName, image] of await captureVariants(phone.page)) {
-      gallery.addImage(`${areaName}-${name}`, `${variantName}-${language}`, image);
+  async function capture(name: string, phone = phones[0], anchorText?: string): Promise<void> {
+    const stateName = `${areaName}-${name}`;
+    const anchor = anchorText === undefined ? undefined : phone.findText(anchorText);
+    for (const {variantName, image, findings} of await captureVariants(phone.page, anchor)) {
+      gallery.addImage(stateName, `${variantName}-${language}`, image);
+      for (const finding of findings) {
+        console.error(`Audit of ${stateName}.${variantName}-${language} failed: ${finding}`);
+        process.exitCode = 1;
+      }
     }
   }
 
@@ -74,15 +80,19 @@ runCommand(async () => {
   if (namedScenes.length === 0) {
     throw new Error(`No scene matches "${filters.join(' ')}"`);
   }
+  if (filters.length === 0) {
+    rmSync(GALLERY_DIRECTORY, {recursive: true, force: true});
+  }
   const browser = await PreviewBrowser.launch();
   try {
     const gallery = new Gallery(browser);
     for (const namedScene of namedScenes) {
+      gallery.removeState(`${namedScene.areaName}-${namedScene.sceneName}-failure`);
       await Promise.all(
         LANGUAGES.map(language => runScene(browser, gallery, namedScene, language)),
       );
+      await gallery.writeSheets();
     }
-    await gallery.writeSheets();
     console.log(`Wrote ${path.join(GALLERY_DIRECTORY, 'index.html')}`);
   } finally {
     await browser.close();

@@ -1,41 +1,27 @@
-import type {Page} from 'playwright-core';
-import {PHONE_VIEWPORT} from '../browser/PhonePage';
+import type {Locator, Page} from 'playwright-core';
+import {auditScreen} from '../browser/auditScreen';
+import {
+  applyDisplayVariant,
+  DISPLAY_VARIANTS,
+  isLandscape,
+  type DisplayVariant,
+} from '../browser/displayVariants';
 
 const SETTLE_MS = 450;
 const MAX_HEIGHT = 1700;
 
-const VARIANTS = [
-  {name: 'light', colorScheme: 'light', fontScale: 1, viewport: PHONE_VIEWPORT, isExtended: false},
-  {name: 'dark', colorScheme: 'dark', fontScale: 1, viewport: PHONE_VIEWPORT, isExtended: true},
-  {
-    name: 'large',
-    colorScheme: 'light',
-    fontScale: 2,
-    viewport: {width: 320, height: 640},
-    isExtended: true,
-  },
-] as const;
-
-type Variant = (typeof VARIANTS)[number];
-
-async function applyVariant(
-  page: Page,
-  {colorScheme, fontScale, viewport}: Variant,
-  isLandscape: boolean,
-): Promise<void> {
-  await page.emulateMedia({colorScheme});
-  await page.setViewportSize(
-    isLandscape ? {width: viewport.height, height: viewport.width} : viewport,
-  );
-  await page.evaluate(scale => window.setFontScale(scale), fontScale);
+export interface Capture {
+  variantName: string;
+  image: Buffer;
+  findings: string[];
 }
 
-/** Makes the viewport tall enough to show what would otherwise need scrolling. */
-async function extendViewport(page: Page, {viewport}: Variant): Promise<void> {
+/** Makes the viewport tall enough to show what the screen, or its open sheet, would scroll. */
+async function extendViewport(page: Page, {viewport}: DisplayVariant): Promise<void> {
   const overflowHeight = await page.evaluate(() =>
     Math.max(
       0,
-      ...[...document.querySelectorAll('div')]
+      ...[...(document.querySelector('[aria-modal="true"]') ?? document).querySelectorAll('div')]
         .filter(element => getComputedStyle(element).overflowY === 'auto')
         .filter(element => element.closest('[aria-hidden="true"]') === null)
         .map(element => element.scrollHeight - element.clientHeight),
@@ -48,19 +34,19 @@ async function extendViewport(page: Page, {viewport}: Variant): Promise<void> {
   }
 }
 
-/** Returns one PNG per variant name. A page that the scene has turned to landscape stays so. */
-export async function captureVariants(page: Page): Promise<Map<string, Buffer>> {
-  const {width, height} = page.viewportSize() ?? PHONE_VIEWPORT;
-  const isLandscape = width > height;
-  const images = new Map<string, Buffer>();
-  for (const variant of VARIANTS) {
-    await applyVariant(page, variant, isLandscape);
+/** Audits and captures the screen in each variant. Only `light` keeps the phone's height. */
+export async function captureVariants(page: Page, anchor?: Locator): Promise<Capture[]> {
+  const captures: Capture[] = [];
+  for (const [variantName, variant] of Object.entries(DISPLAY_VARIANTS)) {
+    await applyDisplayVariant(page, variant);
     await page.waitForTimeout(SETTLE_MS);
-    if (variant.isExtended && !isLandscape) {
+    const findings = await auditScreen(page);
+    if (variant !== DISPLAY_VARIANTS.light && !isLandscape(page)) {
       await extendViewport(page, variant);
     }
-    images.set(variant.name, await page.screenshot());
+    await anchor?.evaluate(element => element.scrollIntoView({block: 'center'}));
+    captures.push({variantName, findings, image: await page.screenshot()});
   }
-  await applyVariant(page, VARIANTS[0], isLandscape);
-  return images;
+  await applyDisplayVariant(page, DISPLAY_VARIANTS.light);
+  return captures;
 }

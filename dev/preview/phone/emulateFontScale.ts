@@ -1,8 +1,25 @@
 import {Dimensions} from 'react-native';
-import {getMaxFontScale} from '../../../src/shared/theme/typography';
+import {getMaxFontScale, TYPOGRAPHY} from '../../../src/shared/theme/typography';
 
-/** react-native-web marks the outermost element of each `Text` and `TextInput` with `dir`. */
-const TEXT_SELECTOR = '[dir="auto"]';
+function scaleLength(length: number, fontSize: number, fontScale: number): string {
+  return `${length * Math.min(fontScale, getMaxFontScale(fontSize))}px !important`;
+}
+
+/**
+ * react-native-web marks each `Text` with `dir` and writes its variant as an inline style. The rules
+ * select by that style, so they follow an element whose variant changes.
+ */
+function createStyleSheet(fontScale: number): string {
+  const textRules = Object.values(TYPOGRAPHY).map(
+    ({fontSize, lineHeight}) => `[dir="auto"][style*="font-size: ${fontSize}px"] {
+      font-size: ${scaleLength(fontSize, fontSize, fontScale)};
+      line-height: ${scaleLength(lineHeight, fontSize, fontScale)};
+    }`,
+  );
+  const {fontSize: inputFontSize} = TYPOGRAPHY.heading;
+  const inputRule = `input {font-size: ${scaleLength(inputFontSize, inputFontSize, fontScale)}}`;
+  return [...textRules, inputRule].join('\n');
+}
 
 /**
  * A browser has no system font scale. This reports one through `Dimensions` and enlarges text as a
@@ -10,24 +27,8 @@ const TEXT_SELECTOR = '[dir="auto"]';
  */
 export function emulateFontScale(): (fontScale: number) => void {
   let currentScale = 1;
-  const baseSizes = new WeakMap<HTMLElement, {fontSize: number; lineHeight: number}>();
+  const styleElement = document.head.appendChild(document.createElement('style'));
 
-  function scaleText(element: HTMLElement): void {
-    const {fontSize, lineHeight} = baseSizes.get(element) ?? {
-      fontSize: parseFloat(element.style.fontSize || getComputedStyle(element).fontSize),
-      lineHeight: parseFloat(element.style.lineHeight),
-    };
-    baseSizes.set(element, {fontSize, lineHeight});
-    const scale = Math.min(currentScale, getMaxFontScale(fontSize));
-    element.style.fontSize = `${fontSize * scale}px`;
-    element.style.lineHeight = Number.isNaN(lineHeight) ? '' : `${lineHeight * scale}px`;
-  }
-
-  function scaleAllText(): void {
-    document.querySelectorAll<HTMLElement>(TEXT_SELECTOR).forEach(scaleText);
-  }
-
-  const observer = new MutationObserver(scaleAllText);
   // This listener is registered first, so it amends each new size before the app reads it.
   Dimensions.addEventListener('change', ({window}) => {
     window.fontScale = currentScale;
@@ -35,11 +36,7 @@ export function emulateFontScale(): (fontScale: number) => void {
 
   return fontScale => {
     currentScale = fontScale;
+    styleElement.textContent = fontScale === 1 ? '' : createStyleSheet(fontScale);
     window.visualViewport?.dispatchEvent(new Event('resize'));
-    scaleAllText();
-    observer.disconnect();
-    if (fontScale !== 1) {
-      observer.observe(document.body, {childList: true, subtree: true});
-    }
   };
 }

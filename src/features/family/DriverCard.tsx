@@ -44,7 +44,7 @@ export function DriverCard({driver}: {driver: LinkedPerson}): ReactElement {
         onPress={openDriver}
       />
       {results && (
-        <Pressable accessible={false} onPress={openDriver} style={styles.overview}>
+        <Pressable accessible={false} tabIndex={-1} onPress={openDriver} style={styles.overview}>
           <ResultsOverview results={results} />
         </Pressable>
       )}

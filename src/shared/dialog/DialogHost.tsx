@@ -1,5 +1,5 @@
 import {createContext, useCallback, useState, type ReactElement, type ReactNode} from 'react';
-import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {Pressable, ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import Modal from 'react-native-modal';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useMotionEnabled} from '../animations/MotionContext';
@@ -64,7 +64,15 @@ export function DialogHost({children}: {children: ReactNode}): ReactElement {
         deviceWidth={width}
         deviceHeight={height}
         statusBarTranslucent
-        onBackdropPress={() => setIsClosing(true)}
+        // The library's backdrop is an unlabelled control. Screen readers use the sheet's buttons.
+        customBackdrop={
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            onPress={() => setIsClosing(true)}
+            style={styles.backdrop}
+          />
+        }
         onBackButtonPress={() => setIsClosing(true)}
         onModalHide={showNextSheet}
         style={[styles.modal, {paddingTop: insets.top + SPACING.xxl}]}>
@@ -78,6 +86,7 @@ export function DialogHost({children}: {children: ReactNode}): ReactElement {
 
 const createStyles = (palette: Palette) =>
   StyleSheet.create({
+    backdrop: {flex: 1, backgroundColor: 'black'},
     modal: {margin: 0, justifyContent: 'flex-end'},
     sheet: {
       flexShrink: 1,
