@@ -17,7 +17,7 @@ import {SafetyNotice} from '../../shared/components/SafetyNotice';
 import {Screen} from '../../shared/components/Screen';
 import {SPACING} from '../../shared/theme/metrics';
 import {useCompactLayout} from '../../shared/theme/useCompactLayout';
-import {BrandWave} from './BrandWave';
+import {WelcomeWave} from './WelcomeWave';
 
 function SignInActions({request}: {request: AccountRequest}): ReactElement {
   const {t} = useTranslation();
@@ -88,7 +88,7 @@ export function WelcomeScreen(): ReactElement {
         </Entrance>
         {isCompact && actions}
       </Screen>
-      <BrandWave />
+      <WelcomeWave />
     </View>
   );
 }

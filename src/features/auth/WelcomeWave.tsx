@@ -6,7 +6,7 @@ import {BRAND} from '../../shared/theme/palette';
 const WAVE_HEIGHT = 24;
 
 /** Decorates the bottom edge of its parent, and extends under the home bar. */
-export function BrandWave(): ReactElement {
+export function WelcomeWave(): ReactElement {
   const gradientId = useId();
   const lastStopIndex = BRAND.waveGradient.length - 1;
   return (
