@@ -54,7 +54,7 @@ it(
 
     await watcher.page.waitForFunction('window.phone.device.notifier.displayed.length > 0');
     const title = await watcher.run(({device: {notifier}}) => {
-      const [notification] = notifier.displayed;
+      const notification = notifier.displayed[0];
       notifier.press(notification);
       return notification.title;
     });
