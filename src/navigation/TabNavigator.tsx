@@ -1,5 +1,5 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
-import type {ReactElement} from 'react';
+import {useDeferredValue, type ReactElement} from 'react';
 import {ClipList} from '../features/clips/ClipList';
 import {useDashcamStartGate} from '../features/clips/useDashcamStartGate';
 import {useStartDrive} from '../features/drive/useStartDrive';
@@ -8,15 +8,22 @@ import {HomeScreen} from '../features/home/HomeScreen';
 import {NavigateScreen} from '../features/navigate/NavigateScreen';
 import {RecordsScreen} from '../features/records/RecordsScreen';
 import {SettingsScreen} from '../features/settings/SettingsScreen';
+import {useServices} from '../services/ServicesContext';
 import type {TabRoutes} from './routes';
 import {TabBar} from './TabBar';
 import {useServiceNavigation} from './useServiceNavigation';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
-export function TabNavigator(): ReactElement {
+export function TabNavigator(): ReactElement | null {
   const startDrive = useStartDrive(useDashcamStartGate());
+  const {outcome} = useServices().recorder.store.getState();
+  // After a drive, its result opens over the tabs at once, so they render after it.
+  const shouldRenderTabs = useDeferredValue(true, outcome === null);
   useServiceNavigation();
+  if (!shouldRenderTabs) {
+    return null;
+  }
   return (
     <Tab.Navigator screenOptions={{headerShown: false}} tabBar={props => <TabBar {...props} />}>
       <Tab.Screen name="Home">{() => <HomeScreen onStartDrive={startDrive} />}</Tab.Screen>

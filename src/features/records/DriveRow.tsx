@@ -4,7 +4,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import Users from 'lucide-react-native/icons/users';
 import Video from 'lucide-react-native/icons/video';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Drive} from '../../domain/drive/drive';
@@ -42,7 +42,7 @@ function ShareStatusLine({status}: {status: keyof typeof SHARE_STATUS_STYLES}): 
   );
 }
 
-export function DriveRow({drive}: {drive: Drive}): ReactElement {
+function DriveCard({drive}: {drive: Drive}): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const palette = usePalette();
@@ -93,6 +93,12 @@ export function DriveRow({drive}: {drive: Drive}): ReactElement {
     </Card>
   );
 }
+
+/**
+ * Each query returns new objects, so rows compare by ID. Only `shared` changes on a saved drive,
+ * and the card subscribes to that itself.
+ */
+export const DriveRow = memo(DriveCard, (previous, next) => previous.drive.id === next.drive.id);
 
 const styles = StyleSheet.create({
   card: {padding: SPACING.md},

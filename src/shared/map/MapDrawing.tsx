@@ -1,4 +1,4 @@
-import {useMemo, useState, type ReactElement} from 'react';
+import {useDeferredValue, useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import Svg, {G, Path, Rect} from 'react-native-svg';
 import type {LatLng} from '../../domain/geo/coordinates';
@@ -11,11 +11,12 @@ import {selectLabels} from './labelLayout';
 import {useMapColors} from './mapColors';
 import {MapLabelText} from './MapLabelText';
 import {calculateScale} from './mapScale';
-import {createScene} from './mapScene';
+import {createScene, type MapScene} from './mapScene';
 import {createGridData, createPathData} from './pathData';
 import {calculateMetersPerPixel, toPixel, type Viewport} from './viewport';
 
 const ROUTE_WIDTH = 5;
+const EMPTY_SCENE: MapScene = {land: '', townBorders: '', roads: '', labelCandidates: []};
 
 interface MapDrawingProps {
   viewport: Viewport;
@@ -34,9 +35,11 @@ export function MapDrawing({viewport, route, markerPixels}: MapDrawingProps): Re
   const palette = usePalette();
   const colors = useMapColors();
   const [baseMap] = useState(() => new BaseMap());
+  // Decoding the base map takes longer than a frame, so the screen opens with the route alone.
+  const shouldDrawScene = useDeferredValue(true, false);
   const scene = useMemo(
-    () => createScene(baseMap, viewport, language),
-    [baseMap, viewport, language],
+    () => (shouldDrawScene ? createScene(baseMap, viewport, language) : EMPTY_SCENE),
+    [baseMap, shouldDrawScene, viewport, language],
   );
   const routePoints = route.map(projectMercator);
   const routeData = createPathData([routePoints], viewport);
