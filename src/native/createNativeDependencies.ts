@@ -31,7 +31,7 @@ export function createNativeDependencies(): AppDependencies {
   const lifecycle = createAppLifecycle();
   const videoRecorder = new NativeVideoRecorder();
   return {
-    backgroundTask: createBackgroundTask(),
+    backgroundTask: createBackgroundTask(clock),
     clipboard: {setString: text => Clipboard.setString(text)},
     clock,
     device: createDeviceInfo(),

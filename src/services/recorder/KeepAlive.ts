@@ -22,8 +22,11 @@ export class KeepAlive {
   }
 
   release(): void {
-    this.core.keepAwake.deactivate();
-    this.enqueueCall(() => this.core.backgroundTask.stop());
+    const {backgroundTask, keepAwake, t} = this.core;
+    keepAwake.deactivate();
+    this.enqueueCall(() =>
+      backgroundTask.stop({title: t('recorder.finishedTitle'), body: t('recorder.finishedBody')}),
+    );
   }
 
   private enqueueCall(call: () => Promise<void>): Promise<void> {
