@@ -31,6 +31,13 @@ import {DriveDiscardedRoute, DriveResultRoute, DriveRoute} from './driveRoutes';
 import {Stack} from './routes';
 import {TabNavigator} from './TabNavigator';
 
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  orientation: 'portrait_up',
+  // From iOS 26 on, a drag anywhere would go back, also one on the map or the seek bar.
+  fullScreenGestureEnabled: false,
+} as const;
+
 const MAIN_SCREENS = (
   <>
     <Stack.Screen name="Tabs" component={TabNavigator} />
@@ -90,7 +97,7 @@ export function RootNavigator(): ReactElement {
 
   return (
     <NavigationContainer theme={theme}>
-      <Stack.Navigator screenOptions={{headerShown: false, orientation: 'portrait_up'}}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         {SCREENS_BY_PHASE[phase]}
         <Stack.Screen name="TransferIn" component={TransferInScreen} navigationKey={phase} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} navigationKey={phase} />

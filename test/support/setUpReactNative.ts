@@ -10,6 +10,8 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+jest.mock('react-native/Libraries/Modal/Modal', () => jest.requireActual('../native/mocks/Modal'));
+
 // A query waits for the emulators, whose functions start cold.
 configure({asyncUtilTimeout: 20_000});
 

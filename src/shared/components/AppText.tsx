@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {Text, type TextProps} from 'react-native';
+import {Platform, Text, type TextProps} from 'react-native';
 import type {Tone} from '../theme/palette';
 import {usePalette} from '../theme/ThemeContext';
 import {getMaxFontScale, TYPOGRAPHY, type TextVariant} from '../theme/typography';
@@ -26,10 +26,14 @@ export function AppText({
   return (
     <Text
       maxFontSizeMultiplier={getMaxFontScale(typography.fontSize)}
+      // React Native maps `aria-live` on a View, but not on a Text.
+      accessibilityLiveRegion={textProps['aria-live'] === 'polite' ? 'polite' : undefined}
       style={[
         typography,
         {color: color ?? (tone ? palette[tone].text : palette.text), flexShrink: 1},
         isCentered && {textAlign: 'center'},
+        // iOS scales only the font, so a fixed line in a slightly lower frame never fits.
+        textProps.adjustsFontSizeToFit && Platform.OS === 'ios' && {lineHeight: undefined},
         style,
       ]}
       {...textProps}

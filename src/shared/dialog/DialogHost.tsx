@@ -1,5 +1,5 @@
 import {createContext, useCallback, useState, type ReactElement, type ReactNode} from 'react';
-import {Pressable, ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {Platform, Pressable, ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import Modal from 'react-native-modal';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useMotionEnabled} from '../animations/MotionContext';
@@ -74,7 +74,8 @@ export function DialogHost({children}: {children: ReactNode}): ReactElement {
           />
         }
         onBackButtonPress={() => setIsClosing(true)}
-        onModalHide={showNextSheet}
+        // On iOS, `onModalHide` is called before UIKit has dismissed the modal.
+        {...(Platform.OS === 'ios' ? {onDismiss: showNextSheet} : {onModalHide: showNextSheet})}
         style={[styles.modal, {paddingTop: insets.top + SPACING.xxl}]}>
         <View style={[styles.sheet, {paddingBottom: insets.bottom}]}>
           <ScrollView contentContainerStyle={styles.content}>{sheet?.content}</ScrollView>
