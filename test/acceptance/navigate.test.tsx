@@ -1,4 +1,5 @@
 import {act, fireEvent, waitFor} from '@testing-library/react-native';
+import {BackHandler} from 'react-native';
 import {PLACE_GENRES} from '../../src/domain/places/place';
 import {MapPanel} from '../../src/shared/map/MapPanel';
 import {emitFix} from '../support/emitFix';
@@ -69,6 +70,17 @@ describe('the hand-off', () => {
     await app.press('Go Home');
     await app.press('Not now');
     await waitFor(() => expect(app.device.urlOpener.openedUrls).toEqual([DIRECTIONS_URL]));
+  });
+
+  test('does not cover the system settings that the user opened for scoring', async () => {
+    const app = await openWithoutPermission([HOME]);
+    app.device.permissionGateway.answers.location = 'blocked';
+    await app.press('Score this trip', 'switch');
+    await app.press('Go Home');
+    await app.press('Continue');
+    await app.press('Open phone settings');
+    await waitFor(() => expect(app.device.permissionGateway.settingsOpenCount).toBe(1));
+    expect(app.device.urlOpener.openedUrls).toEqual([]);
   });
 
   test('says so when no app opens the URL', async () => {
@@ -213,4 +225,16 @@ describe('editing a destination', () => {
     await app.press('Delete');
     expect(await app.findByRole('button', {name: 'Set your home'})).toBeOnTheScreen();
   });
+});
+
+test("Android's back button returns one step of Add destination", async () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  const app = await openNavigate();
+  await app.press('Add');
+  await pickCurrentPosition(app);
+  const [, handleBackPress] = addListener.mock.lastCall;
+
+  act(() => expect(handleBackPress()).toBe(true));
+
+  expect(app.getByRole('heading', {name: 'Current position'})).toBeOnTheScreen();
 });

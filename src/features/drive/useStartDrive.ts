@@ -4,12 +4,15 @@ import {useTranslation} from 'react-i18next';
 import type {DriveMode} from '../../domain/drive/drive';
 import {useServices} from '../../services/ServicesContext';
 import {useDialog} from '../../shared/dialog/useDialog';
-import {usePermissionPrompt} from '../../shared/dialog/usePermissionPrompt';
+import {usePermissionPrompt, type PromptOutcome} from '../../shared/dialog/usePermissionPrompt';
 import {useToast} from '../../shared/dialog/useToast';
 
-type StartDrive = (mode: DriveMode, options?: {isNavigationHandOff: boolean}) => Promise<boolean>;
+type StartDrive = (
+  mode: DriveMode,
+  options?: {isNavigationHandOff: boolean},
+) => Promise<PromptOutcome>;
 
-/** Returns a function that asks what a drive needs, starts it, and resolves to whether it did. */
+/** Returns a function that asks what a drive needs, and starts it when the user accepts. */
 export function useStartDrive(confirmDashcamStart: () => Promise<boolean>): StartDrive {
   const {t} = useTranslation();
   const {permissions, recorder, speech, voice} = useServices();
@@ -18,10 +21,9 @@ export function useStartDrive(confirmDashcamStart: () => Promise<boolean>): Star
   const toast = useToast();
   const isStarting = useRef(false);
 
-  /** Resolves to false when the user leaves to install a voice. */
-  async function confirmVoice(): Promise<boolean> {
+  async function confirmVoice(): Promise<PromptOutcome> {
     if (await voice.hasVoice()) {
-      return true;
+      return 'accepted';
     }
     const shouldInstall = await confirm({
       icon: VolumeX,
@@ -31,39 +33,40 @@ export function useStartDrive(confirmDashcamStart: () => Promise<boolean>): Star
       confirmLabel: t('drive.noVoice.install'),
       cancelLabel: t('drive.noVoice.skip'),
     });
-    if (shouldInstall) {
-      await speech.requestVoiceInstall();
+    if (!shouldInstall) {
+      return 'accepted';
     }
-    return !shouldInstall;
+    await speech.requestVoiceInstall();
+    return 'openedSettings';
   }
 
-  async function confirmRequirements(mode: DriveMode): Promise<boolean> {
-    if (!(await obtainPermission('location'))) {
-      return false;
+  async function confirmDashcam(): Promise<PromptOutcome> {
+    const outcome = await obtainPermission('camera');
+    return outcome === 'accepted' && !(await confirmDashcamStart()) ? 'declined' : outcome;
+  }
+
+  async function confirmRequirements(mode: DriveMode): Promise<PromptOutcome> {
+    let outcome = await obtainPermission('location');
+    if (outcome === 'accepted' && mode === 'dashcam') {
+      outcome = await confirmDashcam();
     }
-    if (
-      mode === 'dashcam' &&
-      !((await obtainPermission('camera')) && (await confirmDashcamStart()))
-    ) {
-      return false;
-    }
-    return confirmVoice();
+    return outcome === 'accepted' ? confirmVoice() : outcome;
   }
 
   return async function startDrive(mode, options) {
     if (isStarting.current) {
-      return false;
+      return 'declined';
     }
     isStarting.current = true;
     try {
-      if (!(await confirmRequirements(mode))) {
-        return false;
+      const outcome = await confirmRequirements(mode);
+      if (outcome === 'accepted') {
+        const result = await recorder.startDrive(mode, options);
+        if (result !== 'started') {
+          toast.showFailure(t(`drive.startFailed.${result}`));
+        }
       }
-      const result = await recorder.startDrive(mode, options);
-      if (result !== 'started') {
-        toast.showFailure(t(`drive.startFailed.${result}`));
-      }
-      return result === 'started';
+      return outcome;
     } finally {
       isStarting.current = false;
     }

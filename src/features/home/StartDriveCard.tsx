@@ -30,7 +30,7 @@ export function StartDriveCard({
   const mode = isChoiceCurrent ? choice.mode : defaultMode;
 
   async function selectMode(selectedMode: DriveMode): Promise<void> {
-    if (selectedMode === 'pocket' || (await obtainPermission('camera'))) {
+    if (selectedMode === 'pocket' || (await obtainPermission('camera')) === 'accepted') {
       setChoice({defaultMode, mode: selectedMode});
     }
   }

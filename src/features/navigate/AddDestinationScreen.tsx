@@ -1,8 +1,9 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {useNavigation} from '@react-navigation/native';
-import {useRef, useState, type ReactElement} from 'react';
+import {useFocusEffect, useNavigation} from '@react-navigation/native';
+import {useCallback, useRef, useState, type ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {BackHandler} from 'react-native';
 import type {LatLng} from '../../domain/geo/coordinates';
 import {labelFormSchema} from '../../domain/navigation/destination';
 import {useServices} from '../../services/ServicesContext';
@@ -37,6 +38,22 @@ export function AddDestinationScreen({route}: AddDestinationScreenProps): ReactE
   const isSaved = useRef(false);
   const title = t(route.params?.isHome ? 'navigate.new.homeTitle' : 'navigate.new.title');
 
+  const goToPreviousStep = useCallback(
+    () => (position === null ? setMethod(null) : setPosition(null)),
+    [position],
+  );
+
+  // Android's back button does what the back arrow does.
+  useFocusEffect(
+    useCallback(() => {
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        goToPreviousStep();
+        return method !== null;
+      });
+      return () => subscription.remove();
+    }, [goToPreviousStep, method]),
+  );
+
   function pickPosition(pickedPosition: LatLng, placeName = ''): void {
     if (!isDirty) {
       form.reset({label: isHome ? t('navigate.homeLabel') : placeName});
@@ -61,7 +78,7 @@ export function AddDestinationScreen({route}: AddDestinationScreenProps): ReactE
     return (
       <Picker
         title={t(`navigate.new.method.${method}.title`)}
-        onBack={() => setMethod(null)}
+        onBack={goToPreviousStep}
         onPick={pickPosition}
       />
     );
@@ -73,7 +90,7 @@ export function AddDestinationScreen({route}: AddDestinationScreenProps): ReactE
       control={form.control}
       isHome={isHome}
       onChangeIsHome={setIsHome}
-      onBack={() => setPosition(null)}
+      onBack={goToPreviousStep}
       onSubmit={() => form.handleSubmit(({label}) => saveDestination(position, label))()}
     />
   );

@@ -6,6 +6,7 @@ import {useStore} from 'zustand';
 import {useServices} from '../../services/ServicesContext';
 import {Chip} from '../../shared/components/Chip';
 import {Screen} from '../../shared/components/Screen';
+import type {PromptOutcome} from '../../shared/dialog/usePermissionPrompt';
 import {HomeButton} from './HomeButton';
 import {NearbySearch} from './NearbySearch';
 import {SavedDestinations} from './SavedDestinations';
@@ -14,7 +15,7 @@ import {useGoogleMaps} from './useGoogleMaps';
 
 interface NavigateScreenProps {
   /** Asks what a drive needs and starts it. This screen unmounts when the drive starts. */
-  onStartScoredTrip: () => Promise<boolean>;
+  onStartScoredTrip: () => Promise<PromptOutcome>;
 }
 
 export function NavigateScreen({onStartScoredTrip}: NavigateScreenProps): ReactElement {

@@ -11,13 +11,16 @@ import {useDialog} from './useDialog';
 
 const ICONS = {location: MapPin, camera: Camera, notifications: Bell};
 
+/** With `openedSettings`, a system screen is now in front of the app. */
+export type PromptOutcome = 'accepted' | 'declined' | 'openedSettings';
+
 /**
- * Returns a function that obtains a permission and resolves to whether it is granted. It gives the
- * reason before the system prompt, and links to Settings when the prompt cannot grant it.
+ * Returns a function that obtains a permission. It gives the reason before the system prompt, and
+ * links to Settings when the prompt cannot grant it.
  */
 export function usePermissionPrompt(
   permissions: PermissionGateway,
-): (name: PermissionName) => Promise<boolean> {
+): (name: PermissionName) => Promise<PromptOutcome> {
   const {t} = useTranslation();
   const {confirm} = useDialog();
 
@@ -31,7 +34,10 @@ export function usePermissionPrompt(
     });
   }
 
-  async function offerSettings(name: PermissionName, status: PermissionStatus): Promise<void> {
+  async function offerSettings(
+    name: PermissionName,
+    status: PermissionStatus,
+  ): Promise<PromptOutcome> {
     const isApproximate = status === 'approximate';
     const isAccepted = await confirm({
       icon: ICONS[name],
@@ -43,22 +49,21 @@ export function usePermissionPrompt(
       confirmLabel: t('permissions.openSettings'),
       cancelLabel: t('permissions.notNow'),
     });
-    if (isAccepted) {
-      await permissions.openSettings();
+    if (!isAccepted) {
+      return 'declined';
     }
+    await permissions.openSettings();
+    return 'openedSettings';
   }
 
   return async function obtainPermission(name) {
     let status = await permissions.check(name);
     if (status === 'denied') {
       if (!(await explainReason(name))) {
-        return false;
+        return 'declined';
       }
       status = await permissions.request(name);
     }
-    if (status !== 'granted') {
-      await offerSettings(name, status);
-    }
-    return status === 'granted';
+    return status === 'granted' ? 'accepted' : offerSettings(name, status);
   };
 }

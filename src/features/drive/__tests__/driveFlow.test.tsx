@@ -26,7 +26,7 @@ describe('starting a drive', () => {
     const app = await renderWithLocation('denied', 'blocked');
     await app.press('Start Drive');
     await app.press('Continue');
-    await app.press('Open Settings');
+    await app.press('Open phone settings');
 
     await waitFor(() => expect(app.device.permissionGateway.settingsOpenCount).toBe(1));
     expect(app.device.backgroundTask.isRunning).toBe(false);

@@ -3,7 +3,7 @@ import type {Translation} from '../Translation';
 export const en = {
   continue: 'Continue',
   notNow: 'Not now',
-  openSettings: 'Open Settings',
+  openSettings: 'Open phone settings',
   location: {
     title: 'Allow your location',
     reason:
@@ -40,7 +40,7 @@ export const ja: Translation<typeof en> = {
   notNow: '今はしない',
   openSettings: 'スマホの設定を開く',
   location: {
-    title: '位置情報の使用を許可してください',
+    title: '位置情報を許可してください',
     reason:
       '速度と距離を測り、事故多発地点や現在地をお知らせするために使います。走った道のりは、このスマホの中だけに保存します。',
     blockedTitle: '位置情報がオフになっています',
@@ -53,7 +53,7 @@ export const ja: Translation<typeof en> = {
       'おおよその位置では、速度や距離を測れません。スマホの設定で「正確な位置情報」をオンにしてください。',
   },
   camera: {
-    title: 'カメラの使用を許可してください',
+    title: 'カメラを許可してください',
     reason:
       '「ドラレコ」では、危ない場面の前後を動画で残します。音は録音せず、動画はこのスマホの中だけに保存します。',
     blockedTitle: 'カメラがオフになっています',
