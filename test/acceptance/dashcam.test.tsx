@@ -268,7 +268,7 @@ describe('the player', () => {
   it('says that a clip was deleted while it was open, and leads back to the list', async () => {
     const app = await openSeededClip();
     await act(() => app.getServices().clips.removeForSpace(0));
-    expect(app.getByText('This clip has been deleted')).toBeOnTheScreen();
+    expect(app.getByText('This clip was deleted')).toBeOnTheScreen();
     await act(async () => void fireEvent.press(app.getByText('Back')));
     expect(await app.findByText('No clips yet')).toBeOnTheScreen();
   });

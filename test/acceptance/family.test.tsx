@@ -145,5 +145,7 @@ test('a refused result shows "Could not share" until Retry succeeds', async () =
   await act(async () => drives.save({...drives.listNewest()[0], eventCounts: countEvents([])}));
   await phone.press('Retry');
 
-  expect(await phone.findByText('Family who link later will not see it.')).toBeOnTheScreen();
+  expect(
+    await phone.findByText('Family members who link later will not see it.'),
+  ).toBeOnTheScreen();
 });

@@ -53,6 +53,14 @@ test('leaves the phone as a fresh install', async () => {
   expect(files.contents.size).toBe(0);
 });
 
+test('confirms the deletion on Welcome', async () => {
+  const app = await renderSignedUpApp('Kazuko');
+
+  await confirmDeletion(app);
+
+  expect(await app.findByText('Your account has been deleted')).toBeOnTheScreen();
+});
+
 test('is not offered while offline', async () => {
   const app = await renderApp(createSignedInDevice());
 

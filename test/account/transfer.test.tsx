@@ -206,7 +206,7 @@ describe('old phone', () => {
     await app.press(/^Erase this phone’s data/);
     await app.press('Erase');
 
-    await app.findByText('Agree and sign in');
+    await app.findByText('This phone’s data has been erased');
     expect(app.getServices().drives.count()).toBe(0);
     expect(await readServerProfile(app.uid)).toMatchObject({displayName: 'Kazuko'});
   });

@@ -52,8 +52,7 @@ export function AptitudeResultScreen({
         <StateView icon={Brain} tone="neutral" title={t('aptitude.result.deleted')} />
       ) : (
         <>
-          <ResultCards result={result} />
-          {children}
+          <ResultCards result={result}>{children}</ResultCards>
           <Button label={t('common.done')} onPress={navigation.goBack} />
           <Button
             label={t('aptitude.deletion.button')}

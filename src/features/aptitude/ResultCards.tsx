@@ -1,4 +1,4 @@
-import {useCallback, type ReactElement} from 'react';
+import {useCallback, type ReactElement, type ReactNode} from 'react';
 import type {AptitudeResult} from '../../domain/aptitude/aptitudeResult';
 import type {AptitudeRepository} from '../../services/aptitude/AptitudeRepository';
 import {useServices} from '../../services/ServicesContext';
@@ -8,8 +8,14 @@ import {Disclaimer} from './Disclaimer';
 import {GradeCard} from './GradeCard';
 import {ScoresCard} from './ScoresCard';
 
+interface ResultCardsProps {
+  result: AptitudeResult;
+  /** Shown below the scores. */
+  children?: ReactNode;
+}
+
 /** The grade and the scores, each compared with the check before. */
-export function ResultCards({result}: {result: AptitudeResult}): ReactElement {
+export function ResultCards({result, children}: ResultCardsProps): ReactElement {
   const findPrevious = useCallback(
     (results: AptitudeRepository) => results.findPrevious(result),
     [result],
@@ -23,6 +29,7 @@ export function ResultCards({result}: {result: AptitudeResult}): ReactElement {
       <Entrance index={1}>
         <ScoresCard result={result} previous={previous} />
       </Entrance>
+      {children}
       <Disclaimer />
     </>
   );

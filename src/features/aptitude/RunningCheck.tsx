@@ -21,46 +21,35 @@ interface RunningCheckProps {
   onClose: () => void;
 }
 
-function InstructionPage({flow: {test}, dispatch, onClose}: RunningCheckProps): ReactElement {
+/** The page before the practice rounds, or before the scored rounds. */
+function StartPage({flow: {test, step}, dispatch, onClose}: RunningCheckProps): ReactElement {
   const {t} = useTranslation();
+  const isPracticeNext = step.name === 'instruction';
   return (
     <Screen
       title={t(`aptitude.${test}.name`)}
       onClose={onClose}
       footer={
         <Button
-          label={t('aptitude.check.startPractice')}
-          onPress={() => dispatch({type: 'startPractice'})}
+          label={t(isPracticeNext ? 'aptitude.check.startPractice' : 'aptitude.check.startScored')}
+          onPress={() => dispatch({type: isPracticeNext ? 'startPractice' : 'startScoredRounds'})}
         />
       }>
-      <Instruction test={test} />
-    </Screen>
-  );
-}
-
-function PracticeFinishedPage({flow: {test}, dispatch, onClose}: RunningCheckProps): ReactElement {
-  const {t} = useTranslation();
-  return (
-    <Screen
-      title={t(`aptitude.${test}.name`)}
-      onClose={onClose}
-      footer={
-        <Button
-          label={t('aptitude.check.startScored')}
-          onPress={() => dispatch({type: 'startScoredRounds'})}
-        />
-      }>
-      <StateView
-        icon={CircleCheck}
-        tone="accent"
-        title={t('aptitude.check.practiceFinished')}
-        message={t(`aptitude.${test}.scoredRounds`)}>
-        <Button
-          label={t('aptitude.check.repeatPractice')}
-          variant="link"
-          onPress={() => dispatch({type: 'startPractice'})}
-        />
-      </StateView>
+      {isPracticeNext ? (
+        <Instruction test={test} />
+      ) : (
+        <StateView
+          icon={CircleCheck}
+          tone="accent"
+          title={t('aptitude.check.practiceFinished')}
+          message={t(`aptitude.${test}.scoredRounds`)}>
+          <Button
+            label={t('aptitude.check.repeatPractice')}
+            variant="link"
+            onPress={() => dispatch({type: 'startPractice'})}
+          />
+        </StateView>
+      )}
     </Screen>
   );
 }
@@ -115,9 +104,8 @@ function RoundPage(props: RunningCheckProps): ReactElement {
 export function RunningCheck(props: RunningCheckProps): ReactElement {
   switch (props.flow.step.name) {
     case 'instruction':
-      return <InstructionPage {...props} />;
     case 'practiceFinished':
-      return <PracticeFinishedPage {...props} />;
+      return <StartPage {...props} />;
     default:
       return <RoundPage {...props} />;
   }

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useStore} from 'zustand';
 import {useServices} from '../../services/ServicesContext';
 import {AppText} from '../../shared/components/AppText';
@@ -11,10 +11,14 @@ import {formatDistance, formatStopwatch, joinFacts} from '../../shared/format/cr
 import {SPACING} from '../../shared/theme/metrics';
 import {useShortLayout} from './useShortLayout';
 
+/** Above this scale, the short layout's summary would not fit one line in the title size. */
+const MAX_TITLE_FONT_SCALE = 1.25;
+
 /** The only part of the drive screen that renders every second. */
 export function DriveFigures(): ReactElement | null {
   const {t} = useTranslation();
   const isShort = useShortLayout();
+  const {fontScale} = useWindowDimensions();
   const drive = useStore(useServices().recorder.store, state => state.activeDrive);
   if (drive === null) {
     return null;
@@ -36,7 +40,10 @@ export function DriveFigures(): ReactElement | null {
     return (
       <View>
         {timer}
-        <AppText variant="captionStrong" tone={eventTone} isCentered>
+        <AppText
+          variant={fontScale > MAX_TITLE_FONT_SCALE ? 'captionStrong' : 'title'}
+          tone={eventTone}
+          isCentered>
           {joinFacts(t('common.eventCount', {count: eventCount}), formatDistance(distanceKm))}
         </AppText>
       </View>

@@ -3,7 +3,7 @@ import Brain from 'lucide-react-native/icons/brain';
 import Clock from 'lucide-react-native/icons/clock';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Pressable, StyleSheet, View} from 'react-native';
+import {ActivityIndicator, Pressable, StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
 import type {DriverResults} from '../../domain/sharing/driverResults';
 import type {LinkedPerson} from '../../services/family/linkedPerson';
@@ -16,6 +16,7 @@ import {ScoreSummary} from '../../shared/components/ScoreSummary';
 import {ScoreTrend} from '../../shared/components/ScoreTrend';
 import {SPACING} from '../../shared/theme/metrics';
 import {GRADE_TONES} from '../../shared/theme/resultTones';
+import {usePalette} from '../../shared/theme/ThemeContext';
 import {Avatar} from './Avatar';
 import {useDriverResults} from './useDriverResults';
 import {useDriverSummary} from './useDriverSummary';
@@ -24,10 +25,12 @@ import {useDriverSummary} from './useDriverSummary';
 export function DriverCard({driver}: {driver: LinkedPerson}): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const palette = usePalette();
   const {connectivity, family} = useServices();
   const {results, refresh} = useDriverResults(driver.activationId);
   const isOnline = useStore(connectivity, state => state.isOnline);
   const hasFailed = useStore(refresh.status) === 'failed';
+  const isLoading = isOnline && !hasFailed;
   const unreadCount = useStore(
     family.feed.unread,
     ({items}) => items.filter(item => item.activationId === driver.activationId).length,
@@ -49,9 +52,12 @@ export function DriverCard({driver}: {driver: LinkedPerson}): ReactElement {
         </Pressable>
       )}
       {(!results || (hasFailed && isOnline)) && (
-        <AppText variant="caption" tone="neutral">
-          {t(hasFailed || !isOnline ? 'family.refreshFailed' : 'common.loading')}
-        </AppText>
+        <View style={styles.status}>
+          {isLoading && <ActivityIndicator color={palette.primary.fill} />}
+          <AppText variant="caption" tone="neutral">
+            {t(isLoading ? 'common.loading' : 'family.refreshFailed')}
+          </AppText>
+        </View>
       )}
     </Card>
   );
@@ -85,5 +91,6 @@ function ResultsOverview({results}: {results: DriverResults}): ReactElement {
 
 const styles = StyleSheet.create({
   overview: {gap: SPACING.md},
+  status: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
   chips: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
 });

@@ -28,7 +28,7 @@ export function Greeting({now}: {now: number}): ReactElement {
         <AppText variant="caption" tone="neutral">
           {formatLongDate(now, now)}
         </AppText>
-        <AppText role="heading" variant="title" numberOfLines={2}>
+        <AppText role="heading" variant="title">
           {t(`home.greeting.${getPartOfDay(now)}`, {name})}
         </AppText>
       </View>

@@ -10,6 +10,7 @@ import {AppText} from '../../shared/components/AppText';
 import {Card} from '../../shared/components/Card';
 import {SPACING} from '../../shared/theme/metrics';
 import {usePalette} from '../../shared/theme/ThemeContext';
+import {useCompactLayout} from '../../shared/theme/useCompactLayout';
 import {TrophyMedal} from './TrophyMedal';
 
 /** One card for each trophy that this drive earned. */
@@ -17,6 +18,7 @@ export function NewTrophies({driveId}: {driveId: string}): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const palette = usePalette();
+  const isCompact = useCompactLayout();
   const earned = useStore(useServices().trophies.store, state => state.earned);
   const codes = TROPHY_CODES.filter(code =>
     earned.some(trophy => trophy.code === code && trophy.driveId === driveId),
@@ -39,7 +41,7 @@ export function NewTrophies({driveId}: {driveId: string}): ReactElement {
             </AppText>
             <AppText variant="bodyStrong">{t(`trophies.${code}.name`)}</AppText>
           </View>
-          <ChevronRight color={palette.warning.text} size={20} />
+          {!isCompact && <ChevronRight color={palette.warning.text} size={20} />}
         </Card>
       ))}
     </>

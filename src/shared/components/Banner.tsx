@@ -52,5 +52,5 @@ const styles = StyleSheet.create({
   banner: {flexDirection: 'row', gap: SPACING.md, padding: SPACING.md, borderRadius: RADIUS.lg},
   bannerWithAction: {paddingBottom: 0},
   texts: {flex: 1, justifyContent: 'center'},
-  actionLabel: {textDecorationLine: 'underline'},
+  actionLabel: {paddingVertical: SPACING.sm, textDecorationLine: 'underline'},
 });

@@ -49,7 +49,7 @@ function EventRow({type, count, pointsLost}: EventRowProps): ReactElement {
   return (
     <View accessible aria-label={labelParts.filter(Boolean).join(', ')} style={styles.row}>
       <View style={[styles.name, isCompact && styles.compactName]}>
-        <Icon color={palette[tone ?? 'warning'].text} size={20} />
+        {!isCompact && <Icon color={palette[tone ?? 'warning'].text} size={20} />}
         <AppText tone={tone}>{name}</AppText>
       </View>
       <AppText variant="bodyStrong" tone={tone}>

@@ -45,10 +45,8 @@ export function Screen({
           <ScrollView
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
-            onLayout={
-              footer ? event => setViewportHeight(event.nativeEvent.layout.height) : undefined
-            }
-            onContentSizeChange={footer ? (_, height) => setContentHeight(height) : undefined}>
+            onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}
+            onContentSizeChange={(_, height) => setContentHeight(height)}>
             {children}
           </ScrollView>
         ) : (

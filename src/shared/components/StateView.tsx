@@ -69,5 +69,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: RADIUS.pill,
   },
-  action: {maxWidth: '100%', marginTop: SPACING.md, paddingHorizontal: SPACING.xxl},
+  action: {minWidth: 200, maxWidth: '100%', marginTop: SPACING.md, paddingHorizontal: SPACING.xxl},
 });

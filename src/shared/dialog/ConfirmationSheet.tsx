@@ -1,9 +1,11 @@
 import type {LucideIcon} from 'lucide-react-native';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {AppText} from '../components/AppText';
 import {Button} from '../components/Button';
 import {IconBadge} from '../components/IconBadge';
+import {SPACING} from '../theme/metrics';
 import type {Tone} from '../theme/palette';
 
 export interface Confirmation {
@@ -42,6 +44,7 @@ export function ConfirmationSheet({
         label={confirmLabel}
         variant={tone === 'danger' ? 'danger' : 'primary'}
         onPress={() => onAnswer(true)}
+        style={styles.confirmButton}
       />
       {cancelLabel !== null && (
         <Button
@@ -53,3 +56,7 @@ export function ConfirmationSheet({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  confirmButton: {marginTop: SPACING.sm},
+});

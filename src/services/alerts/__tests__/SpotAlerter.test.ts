@@ -67,7 +67,7 @@ test('speaks in the language and at the volume of the settings, without the name
   await driveThroughSpot(device);
   expect(device.speech.utterances).toEqual([
     {
-      text: 'お知らせです。この先、事故の多い場所です。速度を落として、ご注意ください。',
+      text: 'お知らせです。この先、事故多発地点です。速度を落として、ご注意ください。',
       language: 'ja',
       volume: 0.4,
     },

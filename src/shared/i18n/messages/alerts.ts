@@ -13,7 +13,7 @@ export const en = {
 };
 
 export const ja: Translation<typeof en> = {
-  speech: 'この先、事故の多い場所です。速度を落として、ご注意ください。',
+  speech: 'この先、事故多発地点です。速度を落として、ご注意ください。',
   bannerTitle: '事故多発地点',
   passed: {
     title: '通った事故多発地点',

@@ -66,7 +66,7 @@ export const en = {
     emptyTitle: 'No clips yet',
     emptyBody:
       'In Dashcam mode, 30 seconds of video are saved around a hard brake, a sharp turn or an impact, or when you tap Save Clip.',
-    emptyAction: 'Go to Home',
+    emptyAction: 'Open the Home tab',
   },
   player: {
     title: 'Clip',
@@ -161,7 +161,7 @@ export const ja: Translation<typeof en> = {
     emptyTitle: 'まだ動画がありません',
     emptyBody:
       '「ドラレコ」を使うと、急ブレーキや急ハンドル、強い衝撃のときと、「動画を保存」を押したときに、前後15秒ずつの動画が残ります。',
-    emptyAction: 'ホームへ',
+    emptyAction: 'ホームを開く',
   },
   player: {
     title: '動画',

@@ -88,7 +88,7 @@ export const ja: Translation<typeof en> = {
     storageFull: '前回の運転を保存するため、先にスマホの空き容量を増やしてください。',
   },
   discarded: {
-    title: '採点には短い運転でした',
+    title: '短い運転でした',
     message: '1km以上、3分以上の運転を採点します。\n今回の運転は記録に残りません。',
   },
   result: {
@@ -108,7 +108,7 @@ export const ja: Translation<typeof en> = {
     restored: '前のスマホから引き継いだ結果です。道のりと動画は前のスマホにあります。',
   },
   advice: {
-    none: '最後までなめらかな運転でした。この調子です。',
+    none: 'なめらかな運転でした。\nこの調子で続けましょう。',
     notScored: 'センサーの記録が足りず、採点できませんでした。',
     hardBrake: '車間距離を広めにとって、早めにブレーキを。',
     hardAccel: 'アクセルはやさしく、ゆっくり発進しましょう。',

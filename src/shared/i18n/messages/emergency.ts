@@ -63,7 +63,7 @@ export const en = {
     },
     stopSafely: {
       title: 'Stop in a safe place',
-      text: 'Pull over to the left, clear of junctions and bends, and set the parking brake.',
+      text: 'Pull over to the left, clear of intersections and bends, and set the parking brake.',
     },
     passengersOut: {
       title: 'Get everyone out',
@@ -139,7 +139,7 @@ export const ja: Translation<typeof en> = {
     message: 'この画面からは発信できません。「電話」アプリを開いて、番号を入力してください。',
   },
   position: {
-    title: 'いまいる場所',
+    title: '現在地',
     staleTitle: '最後にわかった場所',
     accuracy: '誤差 ±{{length}}',
     measured: '{{time}}に測定',
@@ -158,7 +158,7 @@ export const ja: Translation<typeof en> = {
     hazardLights: {title: 'ハザードランプをつける', text: '後ろから来る車に知らせます。'},
     injuredPersons: {
       title: 'けが人を助ける',
-      text: '全員の様子を確かめ、応急手当をします。危険がなければ、けが人は動かしません。',
+      text: '全員の様子を確かめ、応急手当をします。危険がなければ、けが人は動かさないでください。',
     },
     callAmbulance: {
       title: '救急・消防を呼ぶ',
@@ -190,7 +190,7 @@ export const ja: Translation<typeof en> = {
     },
     callRoadService: {
       title: 'ロードサービスを呼ぶ',
-      text: 'いまいる場所と、車の状態を伝えます。',
+      text: '現在地と、車の状態を伝えます。',
     },
     reachShoulder: {
       title: '路肩に寄せて止める',
@@ -198,7 +198,7 @@ export const ja: Translation<typeof en> = {
     },
     flare: {
       title: '発炎筒と三角表示板を置く',
-      text: '安全を確かめてから、車の後ろに置きます。トンネルの中や燃料がもれているときは、発炎筒を使いません。',
+      text: '安全を確かめてから、車の後ろに置きます。トンネルの中や燃料が漏れているときは、発炎筒を使わないでください。',
     },
     guardrail: {
       title: 'ガードレールの外で待つ',
@@ -220,7 +220,7 @@ export const ja: Translation<typeof en> = {
   duties: {
     title: '事故のときの運転者の義務',
     message:
-      '車を止め、けが人を救護し、危険を防ぎ、警察に報告することが義務です。物がこわれただけの事故も同じです（道路交通法第72条）。',
+      '車を止め、けが人を救護し、危険を防ぎ、警察に報告することが義務です。物が壊れただけの事故も同じです（道路交通法第72条）。',
   },
   phrases: {
     title: '電話で伝える言葉',

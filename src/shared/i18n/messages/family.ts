@@ -47,7 +47,7 @@ export const en = {
     transferAccept: 'Get a transfer code',
     transferDecline: 'Not now',
     notificationsMessage: 'Notifications are off, so new results appear only in the app.',
-    notificationsAction: 'Allow notifications',
+    notificationsAction: 'Turn on notifications',
   },
   invite: {
     title: 'Invite family',
@@ -138,7 +138,7 @@ export const ja: Translation<typeof en> = {
   refreshFailed: '新しい結果を確認できませんでした。',
   intro: {
     title: '家族で見守る',
-    message: '運転の点数や適性チェックの判定を、離れて暮らすご家族にも伝えられます。',
+    message: '運転の点数や適性チェックの判定を、\n離れて暮らすご家族にも伝えられます。',
     privacy: '届くのは、運転する人が選んだ結果だけです。道のり、動画、現在地は届きません。',
   },
   drivers: {
@@ -170,7 +170,7 @@ export const ja: Translation<typeof en> = {
   prompts: {
     shareTitle: '結果を自動で共有しますか？',
     shareMessage:
-      '操作をしなくても、新しい結果がご家族に届きます。結果ごとにオフにすることもできます。',
+      '新しい結果が、自動でご家族に届きます。送りたくない結果は、1件ずつオフにできます。',
     shareAccept: '自動で共有する',
     shareDecline: '毎回自分で選ぶ',
     transferTitle: '機種変更に備えましょう',
@@ -216,15 +216,14 @@ export const ja: Translation<typeof en> = {
   errors: {
     wrongLength: '6文字すべてを入力してください。',
     invalidCharacter: 'コードは英字と数字だけです。0、O、1、I、Lは使われません。',
-    unknownCode: 'このコードは見つかりません。1文字ずつ確かめてください。',
+    unknownCode: 'このコードは見つかりません。\n1文字ずつ確かめてください。',
     ownCode: 'これはあなた自身のコードです。ご家族のスマホで入力してください。',
     usedCode: 'このコードはすでに使われています。新しいコードを作ってもらってください。',
     expiredCode:
       'このコードは期限切れか、作り直されています。新しいコードを教えてもらってください。',
     alreadyLinked: 'この方とはすでにつながっています。',
     familyFull: '見守る人は5人までです。先に、どなたかとのつながりを解除してください。',
-    rateLimited:
-      '続けて何度も試されたため、受け付けを止めています。1時間ほどたってからお試しください。',
+    rateLimited: '何度も続けて試したため、今は使えません。1時間ほどたってからお試しください。',
     profileRequired: 'お名前を保存しているところです。少し待ってからお試しください。',
     unreachable: '通信できませんでした。電波のよい場所で、もう一度お試しください。',
   },
@@ -241,9 +240,8 @@ export const ja: Translation<typeof en> = {
       '最新は認知力 {{cognitionScore}}点、動体視力 {{visualScore}}点です。目安であり、医学的な診断ではありません。',
     loadFailed: '結果を読み込めませんでした',
     empty: '共有された結果はまだありません',
-    emptyMessage: '{{name}}さんがこれから共有する結果が、ここに表示されます。',
-    privacy:
-      '見られるのは共有された結果だけです。道のり、動画、現在地は{{name}}さんのスマホから出ません。',
+    emptyMessage: '{{name}}さんがこれから共有する結果が、\nここに表示されます。',
+    privacy: '見られるのは、{{name}}さんが共有した結果だけです。道のり、動画、現在地は届きません。',
     unlink: 'つながりを解除する',
     unlinked: 'つながりは解除されています',
     unlinkedMessage: 'この方の結果は表示できません。',
@@ -254,7 +252,7 @@ export const ja: Translation<typeof en> = {
     unread: '新着 {{count}}件',
     isNew: '新着',
     empty: 'お知らせはまだありません',
-    emptyMessage: 'ご家族が結果を共有すると、ここに表示されます。',
+    emptyMessage: 'ご家族が結果を共有すると、\nここに表示されます。',
     drive: '{{name}}さんの運転の結果',
     aptitude: '{{name}}さんの適性チェックの結果',
     watcherLinked: '{{name}}さんが見守りを始めました',

@@ -93,7 +93,8 @@ export const en = {
     title: 'Privacy',
     phone: {
       title: 'Stays on this phone',
-      routes: 'Your routes, where each event happened, and your saved destinations.',
+      routes:
+        'Your routes, where each event happened, and your saved destinations. They do not move to a new phone.',
       clips: 'Dashcam clips. They have no sound, and leave the phone only if you export one.',
     },
     server: {
@@ -176,7 +177,7 @@ export const ja: Translation<typeof en> = {
   family: {
     title: '家族',
     shareByDefault: '結果を自動で共有する',
-    shareByDefaultCaption: '点数は届きますが、道のりや動画は届きません',
+    shareByDefaultCaption: '道のりや動画は届きません',
   },
   clips: {
     title: 'ドラレコの動画',
@@ -241,7 +242,8 @@ export const ja: Translation<typeof en> = {
     title: 'プライバシー',
     phone: {
       title: 'このスマホの中だけにあるもの',
-      routes: '走った道のり、急ブレーキなどがあった場所、登録した目的地。',
+      routes:
+        '走った道のり、急ブレーキなどがあった場所、登録した目的地。機種変更のときも引き継がれません。',
       clips: 'ドラレコの動画。音は入りません。ご自身で送らない限り、スマホの外には出ません。',
     },
     server: {

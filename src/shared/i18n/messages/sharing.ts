@@ -44,7 +44,7 @@ export const ja: Translation<typeof en> = {
   },
   detail: {
     waiting: 'まもなく送ります。送りたくないときはオフにしてください。',
-    waitingOffline: 'インターネットにつながったら、自動で送ります。',
+    waitingOffline: 'インターネットにつながったら送ります。',
     shared: 'あとからつながったご家族には表示されません。',
     refused: 'ご家族には届いていません。結果はこのスマホに残っています。',
     withdrawing: 'インターネットにつながるまでは、ご家族に表示されることがあります。',

@@ -38,8 +38,8 @@ export const en = {
 export const ja: Translation<typeof en> = {
   title: 'トロフィー',
   earnedCount: '獲得 {{earnedCount}} / {{totalCount}}',
-  allEarned: 'すべて獲得しました。これからも安全運転で。',
-  newTrophy: 'トロフィーを獲得',
+  allEarned: 'すべて獲得しました。\nこれからも安全運転で。',
+  newTrophy: 'トロフィー獲得',
   earnedOn: '{{date}}に獲得',
   locked: 'まだ獲得していません',
   noScore: 'まだ点数がありません',
