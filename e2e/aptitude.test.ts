@@ -1,5 +1,5 @@
 import {advanceUntilText, completeTest, openCheck} from '../scripts/browser/aptitudeActions';
-import {createInviteCode, openFamilyTab, submitInviteCode} from '../scripts/browser/familyActions';
+import {openLinkedPhones, pressNotification} from '../scripts/browser/familyActions';
 import {PreviewBrowser} from '../scripts/browser/PreviewBrowser';
 
 const TIMEOUT_MS = 300_000;
@@ -12,33 +12,10 @@ beforeAll(async () => {
 
 afterAll(() => browser?.close());
 
-async function openSignedInPhone(displayName: string) {
-  const phone = await browser.openPhone();
-  await phone.run((preview, name) => {
-    preview.device.permissionGateway.grantAll();
-    return preview.signUp(name);
-  }, displayName);
-  await openFamilyTab(phone);
-  return phone;
-}
-
-async function openLinkedPhones() {
-  const driver = await openSignedInPhone('Kazuko');
-  const watcher = await openSignedInPhone('Yumi');
-  const code = await createInviteCode(driver);
-  await watcher.press('Enter a code');
-  await submitInviteCode(watcher, code);
-  await watcher.press('Done');
-  await driver.press('Done');
-  await driver.press('Share automatically');
-  await driver.press('Home', 'tab');
-  return {driver, watcher};
-}
-
 it(
   "completes both tests and shows the grade on a watcher's phone",
   async () => {
-    const {driver, watcher} = await openLinkedPhones();
+    const {driver, watcher} = await openLinkedPhones(browser);
 
     await openCheck(driver);
     await completeTest(driver, 'cognition');
@@ -52,13 +29,7 @@ it(
     await driver.press('Done');
     await driver.waitForText('Start the check');
 
-    await watcher.page.waitForFunction('window.phone.device.notifier.displayed.length > 0');
-    const title = await watcher.run(({device: {notifier}}) => {
-      const notification = notifier.displayed[0];
-      notifier.press(notification);
-      return notification.title;
-    });
-    expect(title).toBe('Kazuko shared an aptitude check');
+    expect(await pressNotification(watcher)).toBe('Kazuko shared an aptitude check');
     await watcher.page.getByRole('img', {name: 'Grade A'}).last().waitFor();
     await watcher.waitForText(/cognition \d+, dynamic vision 100/);
   },

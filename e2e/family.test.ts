@@ -1,4 +1,4 @@
-import {createInviteCode, openFamilyTab, submitInviteCode} from '../scripts/browser/familyActions';
+import {openFamilyTab, openLinkedPhones, pressNotification} from '../scripts/browser/familyActions';
 import {PreviewBrowser} from '../scripts/browser/PreviewBrowser';
 
 const TIMEOUT_MS = 240_000;
@@ -11,30 +11,11 @@ beforeAll(async () => {
 
 afterAll(() => browser?.close());
 
-async function openSignedInPhone(displayName: string) {
-  const phone = await browser.openPhone();
-  await phone.run((preview, name) => {
-    preview.device.permissionGateway.grantAll();
-    return preview.signUp(name);
-  }, displayName);
-  await openFamilyTab(phone);
-  return phone;
-}
-
 it(
   'links two phones, delivers a shared drive, awards its trophy and unlinks',
   async () => {
-    const driver = await openSignedInPhone('Kazuko');
-    const watcher = await openSignedInPhone('Yumi');
+    const {driver, watcher} = await openLinkedPhones(browser);
 
-    const code = await createInviteCode(driver);
-    await watcher.press('Enter a code');
-    await submitInviteCode(watcher, code);
-    await watcher.press('Done');
-    await driver.press('Done');
-    await driver.press('Share automatically');
-
-    await driver.press('Home', 'tab');
     await driver.press('Start Drive');
     await driver.waitForText('Stop');
     await driver.run(preview => {
@@ -46,13 +27,7 @@ it(
     await driver.waitForText('First Drive');
     await driver.press('Done');
 
-    await watcher.page.waitForFunction('window.phone.device.notifier.displayed.length > 0');
-    const title = await watcher.run(({device: {notifier}}) => {
-      const notification = notifier.displayed[0];
-      notifier.press(notification);
-      return notification.title;
-    });
-    expect(title).toBe('Kazuko shared a drive');
+    expect(await pressNotification(watcher)).toBe('Kazuko shared a drive');
     await watcher.waitForText('Latest drive');
     await watcher.page.getByRole('img', {name: 'Score 88 of 100'}).waitFor();
 

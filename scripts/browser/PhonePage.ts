@@ -42,7 +42,10 @@ export class PhonePage {
     await this.page.waitForFunction(name => document.title === name, routeName);
   }
 
-  /** Runs `action` inside the page. It is sent as source text, so it can use only its arguments. */
+  /**
+   * Runs `action` inside the page. It is sent as source text, so it can use only its arguments. Under
+   * Jest it cannot use `async`, spread or array destructuring, which Babel compiles to helper calls.
+   */
   async run<Result, Argument = undefined>(
     action: (phone: PreviewPhone, argument: Argument) => Result | Promise<Result>,
     argument?: Argument,

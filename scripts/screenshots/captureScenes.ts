@@ -48,6 +48,7 @@ async function runScene(
 
   async function openPhone(): Promise<PhonePage> {
     const phone = await browser.openPhone(language);
+    phone.page.on('pageerror', () => (process.exitCode = 1));
     phones.push(phone);
     return phone;
   }

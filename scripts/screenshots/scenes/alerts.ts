@@ -26,7 +26,6 @@ export const scenes: Record<string, Scene> = {
     await capture('banner-landscape');
     await phone.page.setViewportSize(PHONE_VIEWPORT);
     await phone.press(t('drive.stop'));
-    await phone.findText(t('alerts.passed.note')).scrollIntoViewIfNeeded();
-    await capture('passed-spots');
+    await capture('passed-spots', phone, t('alerts.passed.title'));
   },
 };

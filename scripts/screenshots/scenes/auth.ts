@@ -1,10 +1,6 @@
 import type {PhonePage} from '../../browser/PhonePage';
+import {holdCallables, refuseCallables} from '../../browser/serverFaults';
 import type {Scene} from '../Scene';
-
-/** Leaves every callable unanswered, so that the screen stays in its pending state. */
-async function holdCallables(phone: PhonePage): Promise<void> {
-  await phone.page.route('**/asia-northeast1/*', () => undefined);
-}
 
 async function issueTransferCode(phone: PhonePage): Promise<string> {
   await phone.run(preview => preview.signUp('Kazuko'));
@@ -20,7 +16,11 @@ export const scenes: Record<string, Scene> = {
     await capture('welcome-pending');
     await phone.run(preview => preview.device.clock.advance(15_000));
     await phone.waitForText(phone.t('auth.failure.timeout'));
-    await capture('welcome-timeout');
+    await capture('welcome-timeout', phone, phone.t('auth.welcome.failureTitle'));
+    await refuseCallables(phone, 'rateLimited');
+    await phone.press(phone.t('auth.welcome.signIn'));
+    await phone.waitForText(phone.t('auth.failure.rateLimited'));
+    await capture('welcome-rate-limited', phone, phone.t('auth.welcome.failureTitle'));
   },
 
   async profile({phone, capture}) {
@@ -64,6 +64,12 @@ export const scenes: Record<string, Scene> = {
     await capture('moved');
     await phone.press(phone.t('auth.moved.erase'));
     await capture('erase-sheet');
+    await phone.run(({device}) => {
+      device.files.removeAll = () => Promise.reject(new Error('Simulated file system failure'));
+    });
+    await phone.press(phone.t('auth.moved.eraseConfirm'));
+    await phone.waitForText(phone.t('auth.moved.eraseFailed'));
+    await capture('erase-failed');
   },
 
   async disconnected({phone, capture}) {
@@ -80,5 +86,12 @@ export const scenes: Record<string, Scene> = {
     await capture('deleting');
     await phone.run(preview => preview.setOnline(false));
     await capture('deleting-offline');
+  },
+
+  async deleted({phone, capture}) {
+    await phone.run(preview => preview.signUp('Kazuko'));
+    await phone.run(preview => preview.services.account.requestDeletion());
+    await phone.waitForText(phone.t('auth.deleting.done'));
+    await capture('deleted');
   },
 };

@@ -1,4 +1,9 @@
+import {mkdtempSync, readFileSync, rmSync, writeFileSync} from 'node:fs';
+import {tmpdir} from 'node:os';
+import path from 'node:path';
 import {createClipFixture} from '../../../dev/video/createClipFixture';
+import {createRoadVideo} from '../../../dev/video/createRoadVideo';
+import {runFfmpeg} from '../../../dev/video/ffmpeg';
 import {SAMPLE_ROUTE} from '../../../dev/simulation/sampleRoute';
 import type {Clip} from '../../../src/domain/clips/clip';
 import {HOUR_MS} from '../../../src/domain/units';
@@ -10,6 +15,17 @@ const LANDSCAPE_VIEWPORT = {width: PHONE_VIEWPORT.height, height: PHONE_VIEWPORT
 function createClip(ageHours: number, overrides: Partial<Clip>): Clip {
   const triggeredAt = Date.now() - ageHours * HOUR_MS;
   return createClipFixture({triggeredAt, position: SAMPLE_ROUTE[3], ...overrides});
+}
+
+function createPortraitVideo(durationMs: number): Uint8Array {
+  const directory = mkdtempSync(path.join(tmpdir(), 'yonna-portrait-'));
+  const inputPath = path.join(directory, 'landscape.mp4');
+  const outputPath = path.join(directory, 'portrait.mp4');
+  writeFileSync(inputPath, createRoadVideo(durationMs));
+  runFfmpeg('', inputPath, '-vf crop=ih*9/16:ih,scale=180:320 -preset veryfast', outputPath);
+  const video = readFileSync(outputPath);
+  rmSync(directory, {recursive: true});
+  return video;
 }
 
 async function openHome(phone: PhonePage): Promise<void> {
@@ -113,6 +129,24 @@ export const scenes: Record<string, Scene> = {
     await phone.press(t('clips.trigger.interrupted'));
     await phone.waitForText(t('clips.player.errorTitle'));
     await capture('player-error');
+  },
+
+  async portrait({phone, capture}) {
+    await openHome(phone);
+    const clip = createClip(1, {trigger: 'manual'});
+    await saveClips(phone, [clip], {hasFiles: false});
+    await phone.run(
+      ({device, services}, {clipId, bytes}) =>
+        device.files.writeBytes(services.clips.getPath(clipId), new Uint8Array(bytes)),
+      {clipId: clip.id, bytes: [...createPortraitVideo(clip.durationMs)]},
+    );
+    await openClipsTab(phone);
+    await phone.press(phone.t('clips.trigger.manual'));
+    await phone.press(phone.t('clips.player.pause'));
+    await capture('player-portrait');
+    await phone.run(({services: {clips}}) => clips.remove(clips.list()));
+    await phone.waitForText(phone.t('clips.player.missingTitle'));
+    await capture('player-deleted');
   },
 
   async limit({phone, capture}) {

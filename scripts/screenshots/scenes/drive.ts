@@ -1,11 +1,12 @@
+import type {Profile} from '../../../src/domain/account/profile';
 import {PHONE_VIEWPORT, type PhonePage} from '../../browser/PhonePage';
 import type {Scene} from '../Scene';
 
-async function startDrive(phone: PhonePage): Promise<void> {
-  await phone.run(preview => {
-    preview.signInLocally();
+async function startDrive(phone: PhonePage, profile: Partial<Profile> = {}): Promise<void> {
+  await phone.run((preview, overrides) => {
+    preview.signInLocally(overrides);
     preview.timeScale = 0;
-  });
+  }, profile);
   await phone.press(phone.t('common.startDrive'));
   await phone.waitForText(phone.t('drive.stop'));
 }
@@ -32,6 +33,39 @@ export const scenes: Record<string, Scene> = {
     await capture('result');
     await phone.press(t('drive.deletion.button'));
     await capture('delete');
+  },
+
+  async automaticStop({phone, capture}) {
+    await startDrive(phone);
+    await phone.run(async ({simulator}) => {
+      await simulator.runDrive({distanceKm: 2.5});
+      await simulator.runFor(11 * 60_000);
+    });
+    await phone.waitForText(phone.t('drive.endReason.automatic'));
+    await capture('result-automatic-stop');
+  },
+
+  async sharedByDefault({phone, capture}) {
+    await startDrive(phone, {shareByDefault: true});
+    await phone.run(({simulator}) => simulator.runDrive({distanceKm: 2.5}));
+    await phone.press(phone.t('drive.stop'));
+    await phone.waitForText(phone.t('sharing.status.waiting'));
+    await capture('result-shared-by-default');
+  },
+
+  async missingMotion({phone, capture}) {
+    await startDrive(phone);
+    await phone.run(async ({simulator}) => {
+      simulator.setCruiseSpeed(40);
+      await simulator.runFor(3 * 60_000);
+      simulator.isMotionAvailable = false;
+      await simulator.runFor(2 * 60_000);
+      simulator.isMotionAvailable = true;
+      await simulator.runFor(60_000);
+    });
+    await phone.press(phone.t('drive.stop'));
+    await phone.waitForText(phone.t('drive.result.missingMotion', {count: 2}));
+    await capture('result-missing-motion');
   },
 
   async discarded({phone, capture}) {

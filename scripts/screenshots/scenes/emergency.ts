@@ -35,9 +35,7 @@ export const scenes: Record<string, Scene> = {
     await openEmergency(phone, {insurerPhone: '0980000000', roadServicePhone: '#8139'});
     await emitFix(phone, {accuracyM: 8, ageMs: 0});
     await capture('accident');
-    await phone.findText(t('emergency.duties.title')).scrollIntoViewIfNeeded();
-    await phone.page.mouse.wheel(0, 10_000);
-    await capture('accident-end');
+    await capture('accident-end', phone, t('emergency.duties.title'));
     await phone.press(t('emergency.situation.expressway'), 'tab');
     await capture('expressway');
     await phone.press(t('emergency.situation.breakdown'), 'tab');

@@ -1,10 +1,17 @@
+import {MAX_WATCHER_COUNT} from '../../../src/domain/family/familyLink';
 import {createInviteCode, openFamilyTab, submitInviteCode} from '../../browser/familyActions';
 import type {PhonePage} from '../../browser/PhonePage';
+import {holdCallables, holdFirestoreRequests} from '../../browser/serverFaults';
 import type {Scene} from '../Scene';
 
 const NAMES = {
   en: {driver: 'Kazuko', watcher: 'Yumi', long: 'Maria Guadalupe Higa-Fernández de Castro'},
   ja: {driver: '和子', watcher: '由美', long: '那覇に住んでいる長女の比嘉アレクサンドラ美奈子'},
+};
+
+const WATCHER_NAMES = {
+  en: ['Yumi', 'Kenta', 'Michael', 'Sakura', 'Aunt Setsuko'],
+  ja: ['由美', '健太', 'マイケル', 'さくら', '節子'],
 };
 
 async function signUp(phone: PhonePage, role: keyof typeof NAMES.en): Promise<string> {
@@ -14,11 +21,17 @@ async function signUp(phone: PhonePage, role: keyof typeof NAMES.en): Promise<st
   return displayName;
 }
 
+function dismissPrompts(phone: PhonePage): Promise<void> {
+  return phone.run(({services: {family}}) =>
+    family.prompts.update({hasAnsweredShareQuestion: true, hasAnsweredTransferOffer: true}),
+  );
+}
+
 /** Links without the screens, and dismisses the watcher's question. */
 async function link(driver: PhonePage, watcher: PhonePage): Promise<void> {
   const {code} = await driver.run(({services}) => services.family.invites.getOrCreate());
+  await dismissPrompts(watcher);
   await watcher.run(async ({services: {family}}, inviteCode) => {
-    family.prompts.update({hasAnsweredShareQuestion: true, hasAnsweredTransferOffer: true});
     await family.links.redeemInviteCode(inviteCode);
   }, code);
 }
@@ -148,11 +161,51 @@ export const scenes: Record<string, Scene> = {
     await link(driver, watcher);
     await shareDrives(driver, [88], 10_000);
     await driver.press(t('common.tabs.records'), 'tab');
+    await driver.waitForText(t('sharing.status.refused'));
+    await capture('records-share-refused');
     await driver.press(t('sharing.status.refused'));
-    await capture('share-refused');
+    await driver.waitForText(t('drive.endReason.restored'));
+    await capture('result-restored');
+    await capture('share-refused', driver, t('sharing.toggle'));
     await driver.press(t('common.cancel'));
     await driver.run(preview => preview.setOnline(false));
     await driver.press(t('sharing.toggle'), 'switch');
-    await capture('share-waiting');
+    await capture('share-waiting', driver, t('sharing.toggle'));
+  },
+
+  async slowServer({phone: watcher, openPhone, capture}) {
+    const {t} = watcher;
+    const driver = await openPhone();
+    await watcher.run(({device}) => device.permissionGateway.grantAll());
+    await watcher.run((preview, name) => preview.signUp(name), NAMES[watcher.language].watcher);
+    await signUp(driver, 'driver');
+    await link(driver, watcher);
+    await watcher.waitForText(t('home.tiles.links', {count: 1}));
+    await watcher.run(preview => (preview.timeScale = 0));
+    await holdFirestoreRequests(watcher);
+    await holdCallables(watcher);
+    await openFamilyTab(watcher);
+    await capture('loading');
+    await watcher.press(t('family.drivers.open'));
+    await capture('driver-loading');
+    await watcher.run(({device}) => device.clock.advance(15_000));
+    await watcher.waitForText(t('family.driver.loadFailed'));
+    await capture('driver-failed');
+    await watcher.press(t('common.back'));
+    await watcher.press(t('family.watchers.add'));
+    await capture('invite-loading');
+  },
+
+  async watcherLimit({phone: driver, openPhone, capture}) {
+    await signUp(driver, 'driver');
+    await dismissPrompts(driver);
+    for (const name of WATCHER_NAMES[driver.language]) {
+      const watcher = await openPhone();
+      await watcher.run((preview, displayName) => preview.signUp(displayName), name);
+      await link(driver, watcher);
+      await watcher.page.close();
+    }
+    await driver.waitForText(driver.t('family.watchers.full', {limit: MAX_WATCHER_COUNT}));
+    await capture('watcher-limit');
   },
 };

@@ -36,8 +36,7 @@ export const scenes: Record<string, Scene> = {
     await saveDestinations(phone, 2);
     await phone.press(t('navigate.genre.tourist_spot'), 'radio');
     await capture('nearby');
-    await phone.findText(t('navigate.nearby.searchMaps')).scrollIntoViewIfNeeded();
-    await capture('nearby-end');
+    await capture('nearby-end', phone, t('navigate.nearby.searchMaps'));
     await phone.run(async ({simulator}) => {
       simulator.moveTo({lat: 26.5, lng: 127.3});
       await simulator.runFor(8000);

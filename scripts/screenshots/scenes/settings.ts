@@ -1,3 +1,5 @@
+import {createClipFixture} from '../../../dev/video/createClipFixture';
+import {DAY_MS} from '../../../src/domain/units';
 import type {PhonePage} from '../../browser/PhonePage';
 import type {Scene} from '../Scene';
 
@@ -20,10 +22,34 @@ export const scenes: Record<string, Scene> = {
     await capture('main');
     await phone.run(preview => (preview.device.speech.installedLanguages = []));
     await phone.press(phone.t('settings.driving.testVoice'));
-    await phone.findText(phone.t('settings.driving.installVoice')).scrollIntoViewIfNeeded();
-    await capture('no-voice');
-    await phone.findText(phone.t('settings.deleteAccount.title')).scrollIntoViewIfNeeded();
-    await capture('main-end');
+    await capture('no-voice', phone, phone.t('settings.driving.installVoice'));
+    await capture('main-end', phone, phone.t('settings.deleteAccount.title'));
+  },
+
+  async retention({phone, capture}) {
+    await signInAndOpenSettings(phone);
+    const clips = [10, 20].map(ageDays =>
+      createClipFixture({triggeredAt: Date.now() - ageDays * DAY_MS}),
+    );
+    await phone.run(
+      ({services}, oldClips) => oldClips.forEach(clip => services.clips.save(clip)),
+      clips,
+    );
+    await phone.page.getByText(phone.t('settings.clips.days', {days: 7}), {exact: true}).click();
+    await phone.waitForText(phone.t('settings.clips.expireTitle', {count: clips.length}));
+    await capture('shorter-retention');
+  },
+
+  async crash({phone, capture}) {
+    await phone.run(preview => {
+      preview.signInLocally();
+      preview.services.spotCache.getLatestYear = () => {
+        throw new Error('Simulated render failure');
+      };
+    });
+    await openSettings(phone);
+    await phone.waitForText(phone.t('common.crash.title'));
+    await capture('error-boundary');
   },
 
   async editProfile({phone, capture}) {
