@@ -63,13 +63,13 @@ function findClippedTexts(elements: HTMLElement[]): string[] {
     .map(element => `text "${element.textContent}" is clipped`);
 }
 
-/** A Latin word or a number that is wider than its line wraps between its letters. */
+/** Latin words, and numbers up to the 11 digits of a Japanese phone number, must stay on one line. */
 function findBrokenWords(elements: HTMLElement[]): string[] {
   return elements
     .flatMap(element => Array.from(element.childNodes))
     .filter(node => node instanceof Text)
     .flatMap(node =>
-      Array.from(node.data.matchAll(/[A-Za-z\d]{2,}/g))
+      Array.from(node.data.matchAll(/\b(?:[A-Za-z]{2,}|\d{2,11})\b/g))
         .filter(match => {
           const range = new Range();
           range.setStart(node, match.index);

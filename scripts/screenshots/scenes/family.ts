@@ -204,6 +204,7 @@ export const scenes: Record<string, Scene> = {
       await watcher.run((preview, displayName) => preview.signUp(displayName), name);
       await link(driver, watcher);
       await watcher.page.close();
+      await driver.waitForText(name);
     }
     await driver.waitForText(driver.t('family.watchers.full', {limit: MAX_WATCHER_COUNT}));
     await capture('watcher-limit');

@@ -4,10 +4,12 @@ import {StyleSheet, View} from 'react-native';
 import {RADIUS, SPACING} from '../theme/metrics';
 import type {Tone} from '../theme/palette';
 import {usePalette} from '../theme/ThemeContext';
+import {useCompactLayout} from '../theme/useCompactLayout';
 import {AppText} from './AppText';
 import {Touchable} from './Touchable';
 
 interface BannerProps {
+  /** Decorative: it gives its room to the text in the compact layout. */
   icon: LucideIcon;
   tone?: Tone;
   title?: string;
@@ -24,11 +26,12 @@ export function Banner({
   action,
 }: BannerProps): ReactElement {
   const colors = usePalette()[tone];
+  const isCompact = useCompactLayout();
   return (
     <View
       aria-live={tone === 'danger' ? 'polite' : 'off'}
       style={[styles.banner, {backgroundColor: colors.tint}, action && styles.bannerWithAction]}>
-      <Icon color={colors.text} size={22} />
+      {!isCompact && <Icon color={colors.text} size={22} />}
       <View style={styles.texts}>
         {title !== undefined && (
           <AppText variant="bodyStrong" tone={tone}>

@@ -140,6 +140,13 @@ describe('Drive Result', () => {
     expect(await app.findByText(/no data for 2 minutes/)).toBeOnTheScreen();
   });
 
+  test('puts the Share toggle above the breakdown when results are shared by default', async () => {
+    const app = await renderApp(createSignedInDevice({shareByDefault: true}));
+    await completeDrive(app, {distanceKm: 2.5});
+    const [firstText] = await app.findAllByText(/^(Share with family|Hard brakes)$/);
+    expect(firstText).toHaveTextContent('Share with family');
+  });
+
   test('opens after a retry when the disk was full at Stop', async () => {
     jest.spyOn(console, 'warn').mockImplementation(() => {});
     const app = await renderApp(createSignedInDevice());

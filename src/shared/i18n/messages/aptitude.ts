@@ -284,7 +284,7 @@ export const ja: Translation<typeof en> = {
     consult: '前回も低めでしたので、運転についてご家族やかかりつけ医に相談してみましょう。',
   },
   deletion: {
-    button: 'この結果を削除する',
+    button: '結果を削除する',
     title: 'この結果を削除しますか？',
     message: '元には戻せません。',
     sharedMessage: 'ご家族からも見えなくなります。元には戻せません。',

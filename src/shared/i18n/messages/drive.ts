@@ -117,7 +117,7 @@ export const ja: Translation<typeof en> = {
     phoneUse: 'スマホの操作は、安全な場所に停車してから。',
   },
   deletion: {
-    button: 'この記録を削除する',
+    button: '記録を削除する',
     title: 'この記録を削除しますか？',
     message: '道のり、注意の記録、動画も一緒に削除します。元には戻せません。',
     sharedMessage:
