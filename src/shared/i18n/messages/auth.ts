@@ -202,7 +202,7 @@ export const ja: Translation<typeof en> = {
   deleting: {
     title: 'アカウントを削除しています…',
     message: 'アプリを閉じても、次に開いたときに\n続きから削除します。',
-    offlineTitle: '接続を待っています',
+    offlineTitle: '接続待ちです',
     done: 'アカウントを削除しました',
     offlineMessage: 'インターネットにつながったら、\nすぐにアカウントを削除します。',
   },

@@ -160,7 +160,7 @@ export const ja: Translation<typeof en> = {
     retention: '自動で保存した動画は{{days}}日たつと消えます。保護中の動画は消えません。',
     emptyTitle: 'まだ動画がありません',
     emptyBody:
-      '「ドラレコ」を使うと、急ブレーキや急ハンドル、強い衝撃のときと、「動画を保存」を押したときに、前後15秒ずつの動画が残ります。',
+      '「ドラレコ」で運転すると、\n危ない場面の前後15秒が残ります。\n「動画を保存」を押しても残せます。',
     emptyAction: 'ホームを開く',
   },
   player: {
@@ -178,7 +178,7 @@ export const ja: Translation<typeof en> = {
     missingBody: 'ほかの動画は「記録」で見られます。',
     map: '録画した場所の地図',
     noPosition: '録画した場所はわかりませんでした。',
-    protectedNote: 'この動画は保護中です。削除するまで残ります。',
+    protectedNote: '保護中のため、削除するまで残ります。',
     unprotectedNote: 'この動画は、いっぱいになると自動で消えることがあります。',
     protect: 'この動画を保護する',
     export: '動画を送る',

@@ -175,7 +175,7 @@ export const ja: Translation<typeof en> = {
   startDrive: '運転をはじめる',
   noDrives: {
     title: 'まだ運転の記録がありません',
-    message: '1km以上、3分以上走ると、点数がつきます。',
+    message: '1km以上、3分以上の運転を採点します。',
   },
   grade: '判定 {{grade}}',
   safety: {

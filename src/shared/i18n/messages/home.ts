@@ -31,7 +31,7 @@ export const en = {
 
 export const ja: Translation<typeof en> = {
   greeting: {
-    morning: 'おはようございます、{{name}}さん',
+    morning: 'おはようございます\n{{name}}さん',
     afternoon: 'こんにちは、{{name}}さん',
     evening: 'こんばんは、{{name}}さん',
   },
