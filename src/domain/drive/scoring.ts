@@ -2,7 +2,7 @@ import {clamp, sum} from '../math';
 import {EVENT_TYPES, type EventCounts, type EventType} from './drive';
 
 export const MAX_SCORE = 100;
-export const MIN_SCORED_DISTANCE_KM = 1;
+const MIN_SCORED_DISTANCE_KM = 1;
 
 const PENALTIES: Record<EventType, number> = {
   hardBrake: 3,

@@ -72,15 +72,17 @@ export class SpotAlerter implements DriveObserver {
     this.hideBanner();
   }
 
-  onDriveFinish({status, drive: {id, endedAt}}: DriveOutcome): void {
+  onDriveFinish({status, drive: {id, endedAt, endReason}}: DriveOutcome): void {
     const {passedSpots} = this.options;
     const spots = this.drive?.id === id ? this.drive.passedSpots : passedSpots.list(id);
     this.drive = null;
     if (status === 'discarded') {
       passedSpots.remove(id);
     } else {
-      // An automatic stop removes the walk that followed the drive.
-      const drivenSpots = spots.filter(({enteredAt}) => enteredAt <= endedAt);
+      // Only an automatic stop removes a tail. `enteredAt` follows clock jumps and `endedAt` does not.
+      const drivenSpots = spots.filter(
+        ({enteredAt}) => endReason !== 'automatic' || enteredAt <= endedAt,
+      );
       passedSpots.save(id, drivenSpots);
     }
   }

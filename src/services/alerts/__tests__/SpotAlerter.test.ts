@@ -141,3 +141,14 @@ test('alerts on a full disk, and stores the spot at Stop when there is space aga
   recorder.stopDrive();
   expect(passedSpots.list(driveId)).toMatchObject([CACHED_SPOT]);
 });
+
+test('keeps a spot that was passed after the clock jumped forward', async () => {
+  const device = createDevice();
+  const {driveId, passedSpots, recorder, simulator} = await driveThroughSpot(device, 0.05);
+  device.clock.shiftWallClock(60 * MINUTE_MS);
+  await simulator.runToOdometer(2);
+
+  recorder.stopDrive();
+
+  expect(passedSpots.list(driveId)).toMatchObject([{id: CACHED_SPOT.id}]);
+});
