@@ -24,7 +24,12 @@ const common = {
 };
 
 module.exports = {
-  testTimeout: 60_000,
+  testTimeout: 120_000,
+  // One file at a time. The Firestore emulator locks whole collections in a transaction, and fails
+  // a commit when any client closes its stream at that moment, so parallel files fail each other.
+  maxWorkers: 1,
+  // Keeps the files in a worker process, which is replaced when it grows past this size.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       ...common,
