@@ -1,6 +1,6 @@
 import type {PhonePage} from '../browser/PhonePage';
 
-export interface SceneContext {
+interface SceneContext {
   /** A fresh install, on Welcome. */
   phone: PhonePage;
   /** Opens one more phone, such as a watcher's. */

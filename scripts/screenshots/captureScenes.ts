@@ -10,6 +10,9 @@ import type {Scene} from './Scene';
 
 const SCENE_DIRECTORY = path.join(__dirname, 'scenes');
 
+/** These run one language at a time: concurrent transactions can deadlock in the emulator. */
+const SEQUENTIAL_AREA_NAMES = ['auth', 'family'];
+
 interface NamedScene {
   areaName: string;
   sceneName: string;
@@ -75,6 +78,20 @@ async function runScene(
   await Promise.all(phones.map(phone => phone.page.close()));
 }
 
+async function runInEachLanguage(
+  browser: PreviewBrowser,
+  gallery: Gallery,
+  namedScene: NamedScene,
+): Promise<void> {
+  if (SEQUENTIAL_AREA_NAMES.includes(namedScene.areaName)) {
+    for (const language of LANGUAGES) {
+      await runScene(browser, gallery, namedScene, language);
+    }
+  } else {
+    await Promise.all(LANGUAGES.map(language => runScene(browser, gallery, namedScene, language)));
+  }
+}
+
 runCommand(async () => {
   const filters = process.argv.slice(2);
   const namedScenes = await loadScenes(filters);
@@ -89,9 +106,7 @@ runCommand(async () => {
     const gallery = new Gallery(browser);
     for (const namedScene of namedScenes) {
       gallery.removeState(`${namedScene.areaName}-${namedScene.sceneName}-failure`);
-      await Promise.all(
-        LANGUAGES.map(language => runScene(browser, gallery, namedScene, language)),
-      );
+      await runInEachLanguage(browser, gallery, namedScene);
       await gallery.writeSheets();
     }
     console.log(`Wrote ${path.join(GALLERY_DIRECTORY, 'index.html')}`);

@@ -1,4 +1,5 @@
 import {MAX_WATCHER_COUNT} from '../../../src/domain/family/familyLink';
+import type {ResultRef} from '../../../src/services/sharing/resultRef';
 import {createInviteCode, openFamilyTab, submitInviteCode} from '../../browser/familyActions';
 import type {PhonePage} from '../../browser/PhonePage';
 import {holdCallables, holdFirestoreRequests} from '../../browser/serverFaults';
@@ -36,11 +37,15 @@ async function link(driver: PhonePage, watcher: PhonePage): Promise<void> {
   }, code);
 }
 
-/** Shares one drive a day for `scores`, oldest first. The rules refuse over 10,000 brakes. */
-function shareDrives(driver: PhonePage, scores: number[], extraBrakeCount = 0): Promise<void> {
+/** Saves one drive a day for `scores`, oldest first. The rules refuse over 10,000 brakes. */
+function saveDrives(
+  driver: PhonePage,
+  scores: number[],
+  extraBrakeCount = 0,
+): Promise<ResultRef[]> {
   return driver.run(
-    ({services: {clock, drives, sharing}}, options) =>
-      options.scores.forEach((score, index) => {
+    ({services: {clock, drives}}, options) =>
+      options.scores.map((score, index) => {
         const id = crypto.randomUUID();
         const startedAt = clock.now() - (options.scores.length - index - 0.98) * 86_400_000;
         const hardBrake = Math.round((100 - score) / 8) + options.extraBrakeCount;
@@ -59,16 +64,15 @@ function shareDrives(driver: PhonePage, scores: number[], extraBrakeCount = 0): 
           endPosition: null,
           shared: false,
         });
-        sharing.share({resultType: 'drive', resultId: id});
-        sharing.skipDelay({resultType: 'drive', resultId: id});
+        return {resultType: 'drive' as const, resultId: id};
       }),
     {scores, extraBrakeCount},
   );
 }
 
-function shareGrades(driver: PhonePage): Promise<void> {
-  return driver.run(({services: {aptitudeResults, clock, sharing}}) =>
-    (['C', 'B', 'B'] as const).forEach((grade, index) => {
+function saveGrades(driver: PhonePage): Promise<ResultRef[]> {
+  return driver.run(({services: {aptitudeResults, clock}}) =>
+    (['C', 'B', 'B'] as const).map((grade, index) => {
       const id = crypto.randomUUID();
       aptitudeResults.save({
         id,
@@ -80,10 +84,16 @@ function shareGrades(driver: PhonePage): Promise<void> {
         accuracyPercent: null,
         shared: false,
       });
-      sharing.share({resultType: 'aptitude', resultId: id});
-      sharing.skipDelay({resultType: 'aptitude', resultId: id});
+      return {resultType: 'aptitude' as const, resultId: id};
     }),
   );
+}
+
+function shareResult(driver: PhonePage, result: ResultRef): Promise<void> {
+  return driver.run(({services: {sharing}}, ref) => {
+    sharing.share(ref);
+    sharing.skipDelay(ref);
+  }, result);
 }
 
 export const scenes: Record<string, Scene> = {
@@ -129,11 +139,16 @@ export const scenes: Record<string, Scene> = {
     await watcher.press(t('family.feed.title'));
     await capture('feed-empty');
     await watcher.press(t('common.back'));
-    await shareGrades(driver);
-    await shareDrives(driver, [78, 84, 72, 90, 86, 93, 88, 95, 96]);
-    await watcher.page.waitForFunction(
-      'window.phone.services.family.feed.unread.getState().count === 12',
-    );
+    const grades = await saveGrades(driver);
+    const drives = await saveDrives(driver, [78, 84, 72, 90, 86, 93, 88, 95, 96]);
+    // One at a time: concurrent triggers can time out on the emulator's transaction locks.
+    for (const [index, result] of [...grades, ...drives].entries()) {
+      await shareResult(driver, result);
+      await watcher.page.waitForFunction(
+        count => window.phone.services.family.feed.unread.getState().count === count,
+        index + 1,
+      );
+    }
     await watcher.run(preview => preview.restart());
     await openFamilyTab(watcher);
     await capture('watching');
@@ -159,7 +174,8 @@ export const scenes: Record<string, Scene> = {
     await signUp(driver, 'driver');
     await signUp(watcher, 'watcher');
     await link(driver, watcher);
-    await shareDrives(driver, [88], 10_000);
+    const [refusedDrive] = await saveDrives(driver, [88], 10_000);
+    await shareResult(driver, refusedDrive);
     await driver.press(t('common.tabs.records'), 'tab');
     await driver.waitForText(t('sharing.status.refused'));
     await capture('records-share-refused');
