@@ -23,8 +23,8 @@ export function DriveDiscardedScreen({
 }: DriveDiscardedScreenProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  // Rounded down, so that a drive of 0.97 km is not shown as the 1.0 km that would be enough.
-  const shownDistanceKm = Math.floor(distanceKm * 10) / 10;
+  // A drive of 0.97 km must not be shown as the 1.0 km that would have been enough.
+  const shownDistanceKm = distanceKm < 1 ? Math.min(distanceKm, 0.9) : distanceKm;
   return (
     <Screen
       title={t('drive.result.title')}

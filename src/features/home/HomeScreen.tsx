@@ -6,6 +6,7 @@ import {useNow} from '../../services/useNow';
 import {Entrance} from '../../shared/animations/Entrance';
 import {OfflineBanner} from '../../shared/components/OfflineBanner';
 import {Screen} from '../../shared/components/Screen';
+import {useCompactLayout} from '../../shared/theme/useCompactLayout';
 import {EmergencyCard} from './EmergencyCard';
 import {FeatureTiles} from './FeatureTiles';
 import {Greeting} from './Greeting';
@@ -19,6 +20,7 @@ export function HomeScreen({
   onStartDrive: (mode: DriveMode) => void;
 }): ReactElement {
   const now = useNow();
+  const isCompact = useCompactLayout();
   const {isOnline} = useStore(useServices().connectivity);
   return (
     <Screen>
@@ -27,12 +29,16 @@ export function HomeScreen({
       <Entrance index={0}>
         <StartDriveCard onStartDrive={onStartDrive} />
       </Entrance>
+      {/* Large text would push Emergency two screens down, so it then comes first. */}
+      {isCompact && <EmergencyCard />}
       <Entrance index={1}>
         <LastScoreCard now={now} />
       </Entrance>
-      <Entrance index={2}>
-        <EmergencyCard />
-      </Entrance>
+      {!isCompact && (
+        <Entrance index={2}>
+          <EmergencyCard />
+        </Entrance>
+      )}
       <Entrance index={3}>
         <FeatureTiles />
       </Entrance>

@@ -45,5 +45,5 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
     borderRadius: RADIUS.xl,
   },
-  target: {maxWidth: '100%'},
+  target: {maxWidth: '100%', paddingVertical: SPACING.xs},
 });
